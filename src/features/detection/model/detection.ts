@@ -1,4 +1,4 @@
-import type { OcrResult } from '../../../shared/services/camera';
+import type { BoundingBox, OcrResult } from '../../../shared/services/camera';
 
 export interface OcrFrame extends OcrResult {
   /** From a monotonic clock, so that a change of the system time affects no rule. */
@@ -14,7 +14,7 @@ export interface StopServices {
 }
 
 export interface Detection {
-  /** In LTA's spelling (12e) if the service is listed, otherwise in upper case. */
+  /** In LTA's spelling: 12e, 61M. */
   serviceNo: string;
   /** The share of the vote window that contains the number: 2/3 or 1. */
   confidence: number;
@@ -23,4 +23,17 @@ export interface Detection {
   classification: ServiceClassification;
   /** The previously announced fragment (47) that this detection (147) corrects. */
   correctedServiceNo: string | null;
+}
+
+/** One occurrence of a service number in one frame. */
+export interface Reading {
+  /** In the form of `normalizeServiceNumber`. */
+  serviceNo: string;
+  /** The box of the whole OCR line, including any destination text. */
+  box: BoundingBox;
+}
+
+export interface FrameReadings {
+  timestampMs: number;
+  readings: readonly Reading[];
 }
