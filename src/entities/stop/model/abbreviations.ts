@@ -16,6 +16,7 @@ const SEARCH_ONLY = false;
 
 /** Where a short form has several rows, speech uses the first whose rule holds. */
 const TABLE: readonly TableRow[] = [
+  ['ably', 'Assembly', /_ of god/i],
   ['ac', 'Academy', /aviation _/i],
   ['acad', 'Academy'],
   ['adm', 'Administration', /_ blk/i],
@@ -92,7 +93,7 @@ const TABLE: readonly TableRow[] = [
   ['hq', 'Headquarters', SEARCH_ONLY],
   ['hse', 'House'],
   ['hts', 'Heights'],
-  ['ind', 'Industrial', /_ (ave|bldg|cplx|dr|est|park|pk|rd|st)\b/i],
+  ['ind', 'Industrial', /_ (ave|bldg|cplx|devices|dr|est|gases|park|pk|rd|st)\b/i],
   ['ind', 'Industries', SEARCH_ONLY],
   ['info', 'Information', SEARCH_ONLY],
   ['insp', 'Inspection'],
@@ -127,6 +128,8 @@ const TABLE: readonly TableRow[] = [
   ['no', 'Number', /_\.? ?\d/],
   ['npc', 'Neighbourhood Police Centre'],
   ['nth', 'North'],
+  ['nuh', 'National University Hospital', SEARCH_ONLY],
+  ['nus', 'National University Singapore', SEARCH_ONLY],
   ['off', 'Office', /(pass|post|reg) _/i],
   ['opp', 'Opposite'],
   ['p/g', 'Playground'],
@@ -157,6 +160,7 @@ const TABLE: readonly TableRow[] = [
   ['sci', 'Science'],
   ['sec', 'Secondary'],
   ['sg', 'Sungei', /_ [a-z]/i],
+  ['sgh', 'Singapore General Hospital', SEARCH_ONLY],
   ['shop', 'Shopping', /_ (ctr|cplx|mall)/i],
   ['snr', 'Senior'],
   ['sq', 'Square'],

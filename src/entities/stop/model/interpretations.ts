@@ -1,48 +1,48 @@
 import { isFillerWord, type QueryWord } from './queryWords';
 import type { TermIndex } from './termIndex';
 import { findTermMatches, splitIntoTerms, type TermMatches } from './termLookup';
+import { hasDigit } from './tokenize';
 
-/** One way to read `wordCount` consecutive query words: as `terms`, all of which must match. */
+export interface Query {
+  words: readonly QueryWord[];
+  /** A lenient query also matches with typos. */
+  isLenient: boolean;
+}
+
+/** One way to read `wordCount` consecutive query words: as `terms`, adjacent and in order. */
 export interface Interpretation {
   wordCount: number;
   terms: readonly TermMatches[];
 }
 
-/** The last word may be unfinished, so it is a prefix at any length. */
 const MIN_PREFIX_LENGTH = 3;
 const MAX_JOINED_WORD_COUNT = 6;
 
-/** For each index of `words`, the interpretations that start there. */
-export function interpretQuery(
-  termIndex: TermIndex,
-  words: readonly QueryWord[],
-  allowTypo: boolean,
-): Interpretation[][] {
-  return words.map((word, startIndex) => {
-    const remainingWords = words.slice(startIndex);
-    const interpretations = [
-      ...interpretAsWritten(termIndex, word, remainingWords.length === 1, allowTypo),
-      ...interpretAsSplit(termIndex, word),
-      ...interpretAsJoined(termIndex, remainingWords),
-    ].filter(({ terms }) => terms.every((termMatches) => termMatches.size > 0));
-    return isFillerWord(word) ? [...interpretations, { wordCount: 1, terms: [] }] : interpretations;
-  });
+function canBePrefix({ words, isLenient }: Query, wordIndex: number, token: string): boolean {
+  const isBesideNumber = [words[wordIndex - 1], words[wordIndex + 1]].some(
+    (word) => word !== undefined && hasDigit(word.text),
+  );
+  // Such a letter is nearly always part of the number, as in "119D", and rarely a word, as in "T2".
+  if (token.length === 1 && isBesideNumber) return isLenient;
+  return wordIndex === words.length - 1 || token.length >= MIN_PREFIX_LENGTH;
 }
 
 /** A number word is also read as letters, since "ten" may be the start of "Tengah". */
 function interpretAsWritten(
   termIndex: TermIndex,
+  query: Query,
+  wordIndex: number,
   { text, tokens }: QueryWord,
-  isLastWord: boolean,
-  allowTypo: boolean,
 ): Interpretation[] {
   const spellings = tokens.includes(text) ? [tokens] : [[text], tokens];
   return spellings.map((spelling) => ({
     wordCount: 1,
-    terms: spelling.map((token) => {
-      const allowPrefix = isLastWord || token.length >= MIN_PREFIX_LENGTH;
-      return findTermMatches(termIndex, token, { allowPrefix, allowTypo });
-    }),
+    terms: spelling.map((token) =>
+      findTermMatches(termIndex, token, {
+        allowPrefix: canBePrefix(query, wordIndex, token),
+        allowTypo: query.isLenient,
+      }),
+    ),
   }));
 }
 
@@ -55,16 +55,39 @@ function interpretAsSplit(termIndex: TermIndex, { text }: QueryWord): Interpreta
     }));
 }
 
-function interpretAsJoined(termIndex: TermIndex, words: readonly QueryWord[]): Interpretation[] {
-  const texts = words.slice(0, MAX_JOINED_WORD_COUNT).map(({ text }) => text);
+function interpretAsJoined(
+  termIndex: TermIndex,
+  remainingWords: readonly QueryWord[],
+): Interpretation[] {
   const interpretations: Interpretation[] = [];
-  for (let wordCount = 2; wordCount <= texts.length; wordCount += 1) {
-    const joinedText = texts.slice(0, wordCount).join('');
-    const allowPrefix = wordCount === words.length;
-    interpretations.push({
-      wordCount,
-      terms: [findTermMatches(termIndex, joinedText, { allowPrefix })],
-    });
-  }
+  let joinedTexts = '';
+  let joinedTokens = '';
+  remainingWords.slice(0, MAX_JOINED_WORD_COUNT).forEach(({ text, tokens }, index) => {
+    joinedTexts += text;
+    joinedTokens += tokens.join('');
+    if (index === 0) return;
+    const allowPrefix = index === remainingWords.length - 1;
+    for (const spelling of new Set([joinedTexts, joinedTokens])) {
+      const terms = [findTermMatches(termIndex, spelling, { allowPrefix })];
+      interpretations.push({ wordCount: index + 1, terms });
+    }
+  });
   return interpretations;
+}
+
+/** The interpretations of `query` that start at `wordIndex` and whose terms are all indexed. */
+export function getInterpretations(
+  termIndex: TermIndex,
+  query: Query,
+  wordIndex: number,
+): Interpretation[] {
+  const word = query.words[wordIndex];
+  if (!word) return [];
+
+  const interpretations = [
+    ...interpretAsWritten(termIndex, query, wordIndex, word),
+    ...interpretAsSplit(termIndex, word),
+    ...interpretAsJoined(termIndex, query.words.slice(wordIndex)),
+  ].filter(({ terms }) => terms.every((termMatches) => termMatches.size > 0));
+  return isFillerWord(word) ? [...interpretations, { wordCount: 1, terms: [] }] : interpretations;
 }

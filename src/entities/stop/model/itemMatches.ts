@@ -1,4 +1,5 @@
-import type { Interpretation } from './interpretations';
+import { getInterpretations, type Query } from './interpretations';
+import type { TermIndex } from './termIndex';
 import type { MatchKind, TermMatches } from './termLookup';
 
 /** How the query words read so far match one item. */
@@ -19,16 +20,22 @@ interface MatchState {
   acceptsNewItems: boolean;
 }
 
-const MATCH_PENALTIES: Record<MatchKind, number> = { exact: 0, prefix: 3, typo: 100 };
-const WORD_ORDER_PENALTY = 1;
-const ROAD_WORD_PENALTY = 3;
+/** A prefix exceeds the order and road penalties together, so an exact word is always preferred. */
+const MATCH_PENALTIES: Record<MatchKind, number> = { exact: 0, prefix: 7, typo: 100 };
+const WORD_ORDER_PENALTY = 2;
+/** Applies once to each run of words that match in the road. */
+const ROAD_PENALTY = 4;
 /** For a match that starts inside a phrase, such as "park" in "car park". */
 const PARTIAL_PHRASE_PENALTY = 6;
 const UNMATCHED_NAME_WORD_PENALTY = 1;
 const PARTIAL_NAME_PENALTY = 4;
 
 /** The items of `state` that also match one more query word, each with its lowest penalty. */
-function matchTerm(state: MatchState, termMatches: TermMatches): MatchState {
+function matchTerm(
+  state: MatchState,
+  termMatches: TermMatches,
+  mustBeAdjacent: boolean,
+): MatchState {
   const matchesByItemIndex = new Map<number, ItemMatch>();
   termMatches.forEach((kind, { postings, phraseIndex }) => {
     for (const { itemIndex, wordIndex, nameWordCount } of postings) {
@@ -43,11 +50,13 @@ function matchTerm(state: MatchState, termMatches: TermMatches): MatchState {
       const continuesPhrase =
         wordIndex === lastWordIndex && phraseIndex - 1 === previous?.lastPhraseIndex;
       if (!continuesPhrase) {
-        if (usedWordMask & (1 << wordIndex)) continue;
+        const isUsed = (usedWordMask & (1 << wordIndex)) !== 0;
+        const isAdjacent = wordIndex === lastWordIndex + 1;
+        if (isUsed || (mustBeAdjacent && !isAdjacent)) continue;
         if (phraseIndex > 0) penalty += PARTIAL_PHRASE_PENALTY;
-        if (wordIndex !== lastWordIndex + 1) penalty += WORD_ORDER_PENALTY;
+        if (!isAdjacent) penalty += WORD_ORDER_PENALTY;
         if (wordIndex < nameWordCount) unmatchedNameWordCount -= 1;
-        else penalty += ROAD_WORD_PENALTY;
+        else if (lastWordIndex < nameWordCount) penalty += ROAD_PENALTY;
       }
 
       if (penalty >= (matchesByItemIndex.get(itemIndex)?.penalty ?? Infinity)) continue;
@@ -87,22 +96,23 @@ function mergeStates(first: MatchState, second: MatchState): MatchState {
 }
 
 /** The items that match every query word under some sequence of interpretations, in no order. */
-export function findItemMatches(
-  interpretationsByWord: readonly (readonly Interpretation[])[],
-): ItemMatch[] {
+export function findItemMatches(termIndex: TermIndex, query: Query): ItemMatch[] {
   // `states[n]` holds the items that match the first n query words.
   const states: (MatchState | undefined)[] = [
     { matchesByItemIndex: new Map(), acceptsNewItems: true },
   ];
-  interpretationsByWord.forEach((interpretations, startIndex) => {
+  query.words.forEach((_word, startIndex) => {
     const startState = states[startIndex];
     if (!startState) return;
-    for (const { wordCount, terms } of interpretations) {
-      const state = terms.reduce(matchTerm, startState);
+    for (const { wordCount, terms } of getInterpretations(termIndex, query, startIndex)) {
+      const state = terms.reduce(
+        (previousState, termMatches, index) => matchTerm(previousState, termMatches, index > 0),
+        startState,
+      );
       if (state.matchesByItemIndex.size === 0 && !state.acceptsNewItems) continue;
       const otherState = states[startIndex + wordCount];
       states[startIndex + wordCount] = otherState ? mergeStates(otherState, state) : state;
     }
   });
-  return [...(states[interpretationsByWord.length]?.matchesByItemIndex.values() ?? [])];
+  return [...(states[query.words.length]?.matchesByItemIndex.values() ?? [])];
 }

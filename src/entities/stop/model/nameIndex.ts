@@ -1,6 +1,5 @@
-import { interpretQuery } from './interpretations';
 import { findItemMatches, getTotalPenalty, isWholeName, type ItemMatch } from './itemMatches';
-import { parseQueryWords, type QueryWord } from './queryWords';
+import { isFillerWord, parseQueryWords, type QueryWord } from './queryWords';
 import { buildTermIndex, type NameFields, type TermIndex } from './termIndex';
 
 export interface NameIndex<Item> {
@@ -15,7 +14,9 @@ const CHARACTERS_PER_TYPO = 5;
 
 /** Almost any short text is one typo away from some word, so typos need a longer query. */
 function getTypoLimit(words: readonly QueryWord[]): number {
-  const characterCount = words.reduce((count, { text }) => count + text.length, 0);
+  const characterCount = words
+    .filter((word) => !isFillerWord(word))
+    .reduce((count, { text }) => count + text.length, 0);
   return Math.min(MAX_TYPO_COUNT, Math.floor(characterCount / CHARACTERS_PER_TYPO));
 }
 
@@ -24,11 +25,11 @@ function findMatches(
   words: readonly QueryWord[],
   limit: number,
 ): ItemMatch[] {
-  const literalMatches = findItemMatches(interpretQuery(termIndex, words, false));
-  if (literalMatches.length >= limit || literalMatches.some(isWholeName)) return literalMatches;
+  const strictMatches = findItemMatches(termIndex, { words, isLenient: false });
+  if (strictMatches.length >= limit || strictMatches.some(isWholeName)) return strictMatches;
 
-  const typoLimit = literalMatches.length > 0 ? 0 : getTypoLimit(words);
-  return findItemMatches(interpretQuery(termIndex, words, true)).filter(
+  const typoLimit = strictMatches.length > 0 ? 0 : getTypoLimit(words);
+  return findItemMatches(termIndex, { words, isLenient: true }).filter(
     (match) => match.typoCount <= typoLimit || (match.typoCount === 1 && isWholeName(match)),
   );
 }

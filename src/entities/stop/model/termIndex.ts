@@ -26,7 +26,7 @@ export type TermIndex = SearchableMap<PostingList[]>;
 
 /** Matching records an item's used words in one 32-bit mask. */
 const MAX_WORD_COUNT = 31;
-const CHUNK_SIZE = 200;
+const CHUNK_SIZE = 150;
 
 async function visitInChunks<Value>(
   values: readonly Value[],

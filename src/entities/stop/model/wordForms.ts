@@ -1,7 +1,7 @@
 import { ABBREVIATIONS } from './abbreviations';
-import { expandAbbreviations } from './expandAbbreviations';
 import { appendValue } from './multimap';
 import { NUMBERS_BY_WORD } from './queryWords';
+import { getSpokenName } from './spokenName';
 import { tokenizeText } from './tokenize';
 
 /** Other spellings and names of a word, which are not abbreviations. */
@@ -25,6 +25,9 @@ const SYNONYM_PAIRS = [
 
 /** Forms that find a word, although that word does not find them. */
 const ONE_WAY_FORMS = {
+  // "at" is a filler word, so this typo of "aft" would be skipped instead of corrected.
+  after: ['at'],
+  blocks: ['block', 'blk'],
   fc: ['hawker centre'],
   ii: ['2'],
   mrt: ['station', 'stn', 'mrt station', 'lrt station'],
@@ -32,9 +35,9 @@ const ONE_WAY_FORMS = {
 
 /** LTA writes "Stn" alone for a rail station, and names the kind of any other station. */
 const RAIL_STATION_PATTERN =
-  /\b(?:mrt |(?<!\b(?:fire|petrol|police|power|pumping|radio|railway|service|sub) ))station\b/g;
+  /\b(?:mrt |(?<!\b(?:caltex|fire|petrol|police|power|pumping|railway|service|sub) ))station\b/g;
 
-const formsByWord = new Map<string, string[]>(Object.entries(ONE_WAY_FORMS));
+const formsByWord = new Map<string, string[]>();
 const shortFormsByPhrase = new Map<string, string>();
 
 for (const abbreviation of ABBREVIATIONS) {
@@ -48,6 +51,9 @@ for (const [word, synonym] of SYNONYM_PAIRS) {
   appendValue(formsByWord, word, synonym);
   appendValue(formsByWord, synonym, word);
 }
+for (const [word, forms] of Object.entries(ONE_WAY_FORMS)) {
+  for (const form of forms) appendValue(formsByWord, word, form);
+}
 for (const [word, value] of NUMBERS_BY_WORD) appendValue(formsByWord, word, String(value));
 
 const PHRASE_PATTERN = new RegExp(`\\b(?:${[...shortFormsByPhrase.keys()].join('|')})\\b`, 'g');
@@ -57,7 +63,7 @@ const PHRASE_PATTERN = new RegExp(`\\b(?:${[...shortFormsByPhrase.keys()].join('
  * so "Opp Ang Mo Kio Stn" gives opposite, amk and mrt.
  */
 export function getIndexWords(name: string): string[] {
-  return tokenizeText(expandAbbreviations(name))
+  return tokenizeText(getSpokenName(name))
     .join(' ')
     .replace(PHRASE_PATTERN, (phrase) => shortFormsByPhrase.get(phrase) ?? phrase)
     .replace(RAIL_STATION_PATTERN, 'mrt')
