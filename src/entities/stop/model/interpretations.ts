@@ -3,10 +3,12 @@ import type { TermIndex } from './termIndex';
 import { findTermMatches, splitIntoTerms, type TermMatches } from './termLookup';
 import { hasDigit } from './tokenize';
 
+/** Which inexact matches a query accepts. */
+export type MatchMode = 'prefixes' | 'prefixesAndTypos' | 'typos';
+
 export interface Query {
   words: readonly QueryWord[];
-  /** A lenient query also matches with typos. */
-  isLenient: boolean;
+  mode: MatchMode;
 }
 
 /** One way to read `wordCount` consecutive query words: as `terms`, adjacent and in order. */
@@ -18,12 +20,14 @@ export interface Interpretation {
 const MIN_PREFIX_LENGTH = 3;
 const MAX_JOINED_WORD_COUNT = 6;
 
-function canBePrefix({ words, isLenient }: Query, wordIndex: number, token: string): boolean {
+function canBePrefix({ words, mode }: Query, wordIndex: number, token: string): boolean {
+  if (mode === 'typos') return false;
+
   const isBesideNumber = [words[wordIndex - 1], words[wordIndex + 1]].some(
     (word) => word !== undefined && hasDigit(word.text),
   );
   // Such a letter is nearly always part of the number, as in "119D", and rarely a word, as in "T2".
-  if (token.length === 1 && isBesideNumber) return isLenient;
+  if (token.length === 1 && isBesideNumber) return mode === 'prefixesAndTypos';
   return wordIndex === words.length - 1 || token.length >= MIN_PREFIX_LENGTH;
 }
 
@@ -40,7 +44,7 @@ function interpretAsWritten(
     terms: spelling.map((token) =>
       findTermMatches(termIndex, token, {
         allowPrefix: canBePrefix(query, wordIndex, token),
-        allowTypo: query.isLenient,
+        allowTypo: query.mode !== 'prefixes',
       }),
     ),
   }));

@@ -1,3 +1,4 @@
+import type { MatchMode } from './interpretations';
 import { findItemMatches, getTotalPenalty, isWholeName, type ItemMatch } from './itemMatches';
 import { isFillerWord, parseQueryWords, type QueryWord } from './queryWords';
 import { buildTermIndex, type NameFields, type TermIndex } from './termIndex';
@@ -25,13 +26,17 @@ function findMatches(
   words: readonly QueryWord[],
   limit: number,
 ): ItemMatch[] {
-  const strictMatches = findItemMatches(termIndex, { words, isLenient: false });
-  if (strictMatches.length >= limit || strictMatches.some(isWholeName)) return strictMatches;
+  const typoFreeMatches = findItemMatches(termIndex, { words, mode: 'prefixes' });
+  if (typoFreeMatches.length >= limit || typoFreeMatches.some(isWholeName)) return typoFreeMatches;
 
-  const typoLimit = strictMatches.length > 0 ? 0 : getTypoLimit(words);
-  return findItemMatches(termIndex, { words, isLenient: true }).filter(
-    (match) => match.typoCount <= typoLimit || (match.typoCount === 1 && isWholeName(match)),
-  );
+  const typoLimit = typoFreeMatches.length > 0 ? 0 : getTypoLimit(words);
+  const findWithTypos = (mode: MatchMode): ItemMatch[] =>
+    findItemMatches(termIndex, { words, mode }).filter(
+      (match) => match.typoCount <= typoLimit || (match.typoCount === 1 && isWholeName(match)),
+    );
+  const matches = findWithTypos('prefixesAndTypos');
+  // In "bas basah" for Bras Basah, "bas" as a prefix consumes the word that "basah" must match.
+  return matches.length > 0 ? matches : findWithTypos('typos');
 }
 
 /** The best `limit` items, by penalty and then by their order in `items`. */

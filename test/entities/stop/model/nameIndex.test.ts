@@ -63,6 +63,10 @@ describe('matching', () => {
     },
   );
 
+  it('corrects a typo that is a prefix of the next word', async () => {
+    expect(await searchNames(['Bras Basah Cplx'], 'bas basah')).toEqual(['Bras Basah Cplx']);
+  });
+
   it('matches "saint" to St. but not to a street', async () => {
     expect(await searchNames(['John St', 'St. John HQ'], 'saint john')).toEqual(['St. John HQ']);
   });
