@@ -72,17 +72,24 @@ const CHECKS: readonly Check[] = [
     description: `The best plan is at most ${MAX_EXCESS_MINUTES} minutes over the best bus time`,
     isApplicable: (plannerCase) => Number.isFinite(getBestBusMinutes(plannerCase)),
     isPassed: ({ plannerCase, result }) =>
+      !isNextMorning(result) &&
       getBestPlanMinutes(result) <= getBestBusMinutes(plannerCase) + MAX_EXCESS_MINUTES,
   },
   {
     description: 'A direct bus or a walk is listed where a direct bus exists',
     isApplicable: (plannerCase) => typeof plannerCase.bestDirectBusMinutes === 'number',
-    isPassed: ({ result }) => getItineraries(result).some(isDirectBusOrWalk),
+    isPassed: ({ result }) =>
+      !isNextMorning(result) && getItineraries(result).some(isDirectBusOrWalk),
   },
 ];
 
+function describeResult(result: PlanResult): string {
+  if (result.status !== 'found') return result.status;
+  return `${getBestPlanMinutes(result)} min${result.isNextMorning ? ' next morning' : ''}`;
+}
+
 function describeFailure(check: Check, { plannerCase, result }: Outcome): string {
-  const plan = result.status === 'found' ? `${getBestPlanMinutes(result)} min` : result.status;
+  const plan = describeResult(result);
   const busMinutes = getBestBusMinutes(plannerCase);
   const bus = Number.isFinite(busMinutes) ? `${busMinutes} min` : 'none';
   return `${plannerCase.id} fails "${check.description}" (best plan: ${plan}, best bus: ${bus})`;

@@ -50,14 +50,16 @@ export function buildSearchLayers(
     patterns,
     nextLayer,
   });
+  const takeLastBus = takeBusTo(finished, destinationBuses.patterns);
+  const canArriveByMrt = stationNodes.some((node) => destinationFlags[node.index] === 1);
 
   noRide.transitions = [takeMrtTo(mrtOnly), takeBusTo(oneBus)];
   mrtOnly.transitions = [takeMrtTo(mrtOnly), takeBusTo(oneBusAndMrt)];
-  oneBus.transitions = [takeMrtTo(oneBusAndMrt), takeBusTo(twoBusesFirst)];
-  oneBusAndMrt.transitions = [
+  oneBus.transitions = [
     takeMrtTo(oneBusAndMrt),
-    takeBusTo(finished, destinationBuses.patterns),
+    canArriveByMrt ? takeBusTo(twoBusesFirst) : takeLastBus,
   ];
+  oneBusAndMrt.transitions = [takeMrtTo(oneBusAndMrt), takeLastBus];
   twoBusesFirst.transitions = [takeMrtTo(twoBusesFirst)];
 
   return [noRide, mrtOnly, oneBus, oneBusAndMrt, twoBusesFirst, finished];

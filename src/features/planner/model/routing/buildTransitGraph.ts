@@ -24,6 +24,7 @@ function createNodes(stops: NetworkData['stops'], railLines: readonly RailLine[]
     name,
     lat,
     lng,
+    patterns: [],
     incomingTransfers: [],
   }));
 }
@@ -52,11 +53,17 @@ export function buildTransitGraph(
     node.incomingTransfers = findNodesNear(node).map((from) => createWalk(from, node));
   }
 
+  const busPatterns = routes.map((route) => buildBusPattern(route, getNode));
+  const railPatterns = railLines.flatMap((line) => buildRailPatterns(line, getNode));
+  for (const pattern of [...busPatterns, ...railPatterns]) {
+    for (const { node } of pattern.calls) node.patterns.push(pattern);
+  }
+
   return {
     nodeCount: nodes.length,
     stationNodes,
-    busPatterns: routes.map((route) => buildBusPattern(route, getNode)),
-    railPatterns: railLines.flatMap((line) => buildRailPatterns(line, getNode)),
+    busPatterns,
+    railPatterns,
     transfersToAnyNode: buildTransferTable(nodes, nodes.length),
     transfersToStations: buildTransferTable(stationNodes, nodes.length),
     findNodesNear,

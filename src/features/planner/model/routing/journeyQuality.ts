@@ -1,29 +1,31 @@
-import { getDistanceMetres } from '../../../../shared/utils/geo';
 import { getRideCalls, type Journey } from './journey';
+import { createWalk } from './walk';
 
 /** A journey with more than this share of its ride time in common with another duplicates it. */
 const MAX_OVERLAP_RATIO = 0.6;
 
-function hasRepeatedBusService({ rides }: Journey): boolean {
-  const serviceNumbers = rides
-    .filter(({ pattern }) => pattern.mode === 'bus')
-    .map(({ pattern }) => pattern.serviceOrLine);
-  return new Set(serviceNumbers).size < serviceNumbers.length;
+/** A change between two routes of one MRT line, as for Changi Airport, is not a repeat. */
+function hasRepeatedService({ rides }: Journey): boolean {
+  const services = rides.map(({ pattern }) =>
+    pattern.mode === 'bus' ? pattern.serviceOrLine : pattern,
+  );
+  return new Set(services).size < services.length;
 }
 
-/** Whether the walks to and from some ride are together as long as one walk in its place. */
-function hasRedundantRide({ walks }: Journey): boolean {
-  return walks.some((walkBefore, walkIndex) => {
-    const walkAfter = walks[walkIndex + 1];
-    if (!walkAfter) return false;
-    const walkedMetres = walkBefore.distanceMetres + walkAfter.distanceMetres;
-    return walkedMetres >= getDistanceMetres(walkBefore.from, walkAfter.to);
+/** Whether some ride, with the walks to and from it, is no faster than one longer walk. */
+function hasRedundantRide({ rides, walks }: Journey): boolean {
+  return rides.some((ride, rideIndex) => {
+    const walkBefore = walks[rideIndex];
+    const walkAfter = walks[rideIndex + 1];
+    if (!walkBefore || !walkAfter) return false;
+    const minutes = walkBefore.minutes + ride.minutes + walkAfter.minutes;
+    return minutes >= createWalk(walkBefore.from, walkAfter.to).minutes;
   });
 }
 
-/** Whether `journey` is valid but would look like a mistake to a rider. */
-export function isCounterintuitive(journey: Journey): boolean {
-  return hasRepeatedBusService(journey) || hasRedundantRide(journey);
+/** False for a journey that is valid but would look like a mistake to a rider. */
+export function isIntuitive(journey: Journey): boolean {
+  return !hasRepeatedService(journey) && !hasRedundantRide(journey);
 }
 
 /** The share of `journey`'s ride time that is on `other`'s services or along its stops. */
@@ -43,9 +45,10 @@ function getOverlapRatio(journey: Journey, other: Journey): number {
   return sharedMinutes / rideMinutes;
 }
 
-/** Whether `journey` mostly follows `other`, without saving a transfer. */
+/** Whether `journey` mostly follows `other`, without saving time or a transfer. */
 export function isNearDuplicate(journey: Journey, other: Journey): boolean {
   return (
+    journey.totalMinutes >= other.totalMinutes &&
     journey.rides.length >= other.rides.length &&
     getOverlapRatio(journey, other) > MAX_OVERLAP_RATIO
   );

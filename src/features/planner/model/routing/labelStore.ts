@@ -43,12 +43,3 @@ export function createLabelStore(nodeCount: number): LabelStore {
     },
   };
 }
-
-export function indexLabelsByNode(
-  labels: readonly Label[],
-  nodeCount: number,
-): (Label | undefined)[] {
-  const labelsByNode = new Array<Label | undefined>(nodeCount);
-  for (const label of labels) labelsByNode[label.node.index] = label;
-  return labelsByNode;
-}

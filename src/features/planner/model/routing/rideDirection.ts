@@ -2,8 +2,7 @@ import { getDistanceMetres } from '../../../../shared/utils/geo';
 import type { Ride } from './journey';
 import type { TransitNode } from './transitGraph';
 
-/** A loop may end at another berth of its first interchange, which has its own stop code. */
-const MAX_LOOP_GAP_METRES = 200;
+const MAX_BERTH_GAP_METRES = 200;
 
 function getNodeAt(nodes: readonly TransitNode[], callIndex: number): TransitNode {
   const node = nodes.at(callIndex);
@@ -11,31 +10,35 @@ function getNodeAt(nodes: readonly TransitNode[], callIndex: number): TransitNod
   return node;
 }
 
-/** The index of the node farthest from the first. */
-function findTurningIndex(loopNodes: readonly TransitNode[]): number {
-  const firstNode = getNodeAt(loopNodes, 0);
-  const distancesMetres = loopNodes.map((node) => getDistanceMetres(firstNode, node));
-  return distancesMetres.indexOf(Math.max(...distancesMetres));
+/** The berths of one interchange share a name, but may have different stop codes. */
+function isSameStop(first: TransitNode, second: TransitNode): boolean {
+  return first.name === second.name && getDistanceMetres(first, second) <= MAX_BERTH_GAP_METRES;
+}
+
+/** The farthest call on the way back to the stop at `startIndex`, or null if there is no way back. */
+function findTurningIndex(nodes: readonly TransitNode[], startIndex: number): number | null {
+  const startNode = getNodeAt(nodes, startIndex);
+  const returnIndex = nodes.findIndex(
+    (node, callIndex) => callIndex > startIndex + 1 && isSameStop(node, startNode),
+  );
+  if (returnIndex === -1) return null;
+  const distancesMetres = nodes
+    .slice(startIndex, returnIndex)
+    .map((node) => getDistanceMetres(startNode, node));
+  return startIndex + distancesMetres.indexOf(Math.max(...distancesMetres));
 }
 
 /**
- * The terminus does not tell a loop's two halves apart, nor two calls at one stop. So a bus heads
- * for the turning point of such a loop until it has passed it.
+ * The terminus does not tell two calls at one stop apart, nor the two halves of a loop service.
+ * So a bus heads for the turning point of such a loop until it has reached it.
  */
 function getBusDirection(nodes: readonly TransitNode[], boardingIndex: number): TransitNode {
-  const returnIndex = nodes.indexOf(getNodeAt(nodes, boardingIndex), boardingIndex + 1);
-  if (returnIndex !== -1) {
-    const loopNodes = nodes.slice(boardingIndex, returnIndex);
-    return getNodeAt(loopNodes, findTurningIndex(loopNodes));
-  }
-
-  const terminus = getNodeAt(nodes, -1);
-  const isLoop = getDistanceMetres(getNodeAt(nodes, 0), terminus) <= MAX_LOOP_GAP_METRES;
-  const turningIndex = findTurningIndex(nodes);
-  return isLoop && boardingIndex < turningIndex ? getNodeAt(nodes, turningIndex) : terminus;
+  const turningIndex = findTurningIndex(nodes, boardingIndex) ?? findTurningIndex(nodes, 0);
+  const isOutbound = turningIndex !== null && boardingIndex < turningIndex;
+  return getNodeAt(nodes, isOutbound ? turningIndex : -1);
 }
 
-/** The direction for a rider to ask for. A circular line has no terminus, so it is the next station. */
+/** A circular MRT route has no terminus, so its direction is the next station. */
 export function getTowardsName({ pattern, boardingIndex }: Ride): string {
   const nodes = pattern.calls.map((call) => call.node);
   if (pattern.mode === 'bus') return getBusDirection(nodes, boardingIndex).name;

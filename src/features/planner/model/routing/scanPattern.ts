@@ -3,7 +3,7 @@ import type { Ride } from './journey';
 import type { Label } from './labelStore';
 import type { SearchLayer } from './searchLayer';
 import type { OperatingCheck } from './serviceHours';
-import type { Pattern, TransitNode } from './transitGraph';
+import type { Call, Pattern, TransitNode } from './transitGraph';
 import { roundToLegMinutes } from './travelTimes';
 
 export interface ScanContext {
@@ -55,6 +55,7 @@ function createAlightingLabel(
  * the earliest arrivals. Returns the labels within walking distance of the destination.
  */
 export function scanPattern(pattern: Pattern, context: ScanContext): Label[] {
+  const { calls } = pattern;
   const { boardingLabels, destinationFlags, waitMinutes, maxMinutes } = context;
   const { alightingStore, transfers } = context.nextLayer;
   const destinationLabels: Label[] = [];
@@ -62,7 +63,8 @@ export function scanPattern(pattern: Pattern, context: ScanContext): Label[] {
   // When the boarded vehicle was at offset 0. It makes boardings at different calls comparable.
   let vehicleStartSeconds = Infinity;
 
-  pattern.calls.forEach(({ node, offsetSeconds, timetable }, callIndex) => {
+  for (let callIndex = 0; callIndex < calls.length; callIndex += 1) {
+    const { node, offsetSeconds, timetable } = calls[callIndex] as Call;
     const isNearDestination = destinationFlags[node.index] === 1;
     if (boarding && (isNearDestination || transfers[node.index])) {
       const minutes = boarding.minutes + roundToLegMinutes(offsetSeconds - boarding.offsetSeconds);
@@ -85,6 +87,6 @@ export function scanPattern(pattern: Pattern, context: ScanContext): Label[] {
         vehicleStartSeconds = startSeconds;
       }
     }
-  });
+  }
   return destinationLabels;
 }

@@ -1,6 +1,5 @@
-import { createLabelStore, type LabelStore } from './labelStore';
+import { createLabelStore, type Label, type LabelStore } from './labelStore';
 import type { Pattern, TransferTable } from './transitGraph';
-import { TRANSFER_MINUTES } from './travelTimes';
 
 /** A ride on one of `patterns` takes a path into `nextLayer`. */
 export interface Transition {
@@ -30,10 +29,12 @@ export function createSearchLayer(transfers: TransferTable, nodeCount: number): 
 }
 
 /** Extends each new alighting label of `layer` by one walk, to the next round's boarding labels. */
-export function relaxTransfers(layer: SearchLayer, maxMinutes: number): void {
+export function relaxTransfers(
+  layer: SearchLayer,
+  canArriveInTime: (label: Label) => boolean,
+): void {
   const { alightingStore, boardingStore, transfers } = layer;
-  for (const label of alightingStore.takeImprovedLabels()) {
-    if (label.minutes + TRANSFER_MINUTES >= maxMinutes) continue;
+  for (const label of alightingStore.takeImprovedLabels().filter(canArriveInTime)) {
     for (const transfer of transfers[label.node.index] ?? []) {
       const minutes = label.minutes + transfer.minutes;
       const walkMetres = label.walkMetres + transfer.distanceMetres;

@@ -1,5 +1,5 @@
 import type { Journey } from './journey';
-import { isCounterintuitive, isNearDuplicate } from './journeyQuality';
+import { isIntuitive, isNearDuplicate } from './journeyQuality';
 
 const MAX_JOURNEY_COUNT = 3;
 const MAX_ALTERNATIVE_EXTRA_MINUTES = 15;
@@ -13,7 +13,7 @@ function getFastestMinutes(journeys: readonly Journey[]): number {
 }
 
 /** The total time above which a journey is too slow to offer beside the fastest of `journeys`. */
-export function getMaxAlternativeMinutes(journeys: readonly Journey[]): number {
+function getMaxAlternativeMinutes(journeys: readonly Journey[]): number {
   const fastestMinutes = getFastestMinutes(journeys);
   return Math.min(
     fastestMinutes + MAX_ALTERNATIVE_EXTRA_MINUTES,
@@ -33,21 +33,26 @@ function isDirectBus({ rides }: Journey): boolean {
   return rides.length === 1 && rides[0]?.pattern.mode === 'bus';
 }
 
-/** Keeps a counterintuitive journey only if it is the fastest by a clear margin. */
-function removeCounterintuitive(sortedJourneys: readonly Journey[]): Journey[] {
-  const [fastest] = sortedJourneys;
-  const ordinaryJourneys = sortedJourneys.filter((journey) => !isCounterintuitive(journey));
-  const maxMinutes = getFastestMinutes(ordinaryJourneys) - MIN_COUNTERINTUITIVE_SAVING_MINUTES;
-  return fastest && fastest.totalMinutes <= maxMinutes
-    ? [fastest, ...ordinaryJourneys]
-    : ordinaryJourneys;
+/** Whether `journey` has more rides than one of `others` and saves too little time for them. */
+function hasNeedlessTransfer(journey: Journey, others: readonly Journey[]): boolean {
+  return others.some((other) => {
+    const extraRideCount = journey.rides.length - other.rides.length;
+    const savedMinutes = other.totalMinutes - journey.totalMinutes;
+    return extraRideCount > 0 && savedMinutes < extraRideCount * MIN_SAVING_PER_TRANSFER_MINUTES;
+  });
 }
 
-/** Whether `journey` has more rides than `other` and saves too little time for them. */
-function hasNeedlessTransfer(journey: Journey, other: Journey): boolean {
-  const extraRideCount = journey.rides.length - other.rides.length;
-  const savedMinutes = other.totalMinutes - journey.totalMinutes;
-  return extraRideCount > 0 && savedMinutes < extraRideCount * MIN_SAVING_PER_TRANSFER_MINUTES;
+/** The longest total time at which a journey with more rides than any of `journeys` is offered. */
+export function getMaxMinutesWithExtraRide(journeys: readonly Journey[]): number {
+  return getFastestMinutes(journeys.filter(isIntuitive)) - MIN_SAVING_PER_TRANSFER_MINUTES;
+}
+
+/** Keeps a counterintuitive journey only if it is the best by a clear margin. */
+function removeCounterintuitive(sortedJourneys: readonly Journey[]): Journey[] {
+  const best = sortedJourneys.find((journey) => !hasNeedlessTransfer(journey, sortedJourneys));
+  const intuitiveJourneys = sortedJourneys.filter(isIntuitive);
+  const maxMinutes = getFastestMinutes(intuitiveJourneys) - MIN_COUNTERINTUITIVE_SAVING_MINUTES;
+  return best && best.totalMinutes <= maxMinutes ? [best, ...intuitiveJourneys] : intuitiveJourneys;
 }
 
 function getEligibleJourneys(sortedJourneys: readonly Journey[]): Journey[] {
@@ -55,10 +60,18 @@ function getEligibleJourneys(sortedJourneys: readonly Journey[]): Journey[] {
   const journeys = removeCounterintuitive(
     sortedJourneys.filter((journey) => journey.totalMinutes <= maxMinutes),
   );
-  const baselines = [...journeys, ...sortedJourneys.filter(isDirectBus)];
-  return journeys.filter(
-    (journey) => !baselines.some((other) => hasNeedlessTransfer(journey, other)),
+  // The best direct bus is offered even when it is not eligible.
+  const competitors = [...journeys, ...sortedJourneys.filter(isDirectBus)];
+  return journeys.filter((journey) => !hasNeedlessTransfer(journey, competitors));
+}
+
+/** The fastest journey, then the fastest with the fewest rides, then the others by time. */
+function prioritizeJourneys(sortedJourneys: readonly Journey[]): Journey[] {
+  const [fastest] = sortedJourneys;
+  const [simplest] = [...sortedJourneys].sort(
+    (first, second) => first.rides.length - second.rides.length || compareJourneys(first, second),
   );
+  return fastest && simplest ? [...new Set([fastest, simplest, ...sortedJourneys])] : [];
 }
 
 /**
@@ -72,17 +85,10 @@ export function selectJourneys(
   const sortedJourneys = rideJourneys
     .filter((journey) => !walkingJourney || journey.totalMinutes < walkingJourney.totalMinutes)
     .sort(compareJourneys);
-  const eligibleJourneys = getEligibleJourneys(sortedJourneys);
-  const minRideCount = Math.min(...eligibleJourneys.map((journey) => journey.rides.length));
-
-  const fastest = eligibleJourneys[0];
   const bestDirectBus = sortedJourneys.find(isDirectBus);
-  const fewestRides = eligibleJourneys.find((journey) => journey.rides.length === minRideCount);
-  const selected = [...new Set([walkingJourney, fastest, bestDirectBus ?? fewestRides])].flatMap(
-    (journey) => journey ?? [],
-  );
+  const selected = [walkingJourney, bestDirectBus].flatMap((journey) => journey ?? []);
 
-  for (const journey of eligibleJourneys) {
+  for (const journey of prioritizeJourneys(getEligibleJourneys(sortedJourneys))) {
     if (selected.length === MAX_JOURNEY_COUNT) break;
     if (!selected.some((other) => isNearDuplicate(journey, other))) selected.push(journey);
   }

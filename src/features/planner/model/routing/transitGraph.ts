@@ -9,6 +9,8 @@ export interface TransitNode extends Place {
   index: number;
   /** A bus stop's code, or a station's name. */
   id: string;
+  /** The patterns that call here. */
+  patterns: Pattern[];
   /** The walk to this node from each node within `MAX_WALK_METRES`, itself included. */
   incomingTransfers: readonly Transfer[];
 }

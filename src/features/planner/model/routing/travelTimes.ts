@@ -25,6 +25,11 @@ export function getMrtSegmentSeconds(distanceKm: number): number {
   return getTravelSeconds(distanceKm, MRT_SPEED_KMH) + MRT_SECONDS_PER_STATION;
 }
 
+/** A lower bound for any journey over a straight-line `distanceKm`: nothing outruns the MRT. */
+export function getMinTravelMinutes(distanceKm: number): number {
+  return getTravelSeconds(distanceKm, MRT_SPEED_KMH) / secondsInMinute;
+}
+
 /** The search adds up rounded legs, so it minimizes the same total that the rider is shown. */
 export function roundToLegMinutes(seconds: number): number {
   return Math.max(1, Math.round(seconds / secondsInMinute));
