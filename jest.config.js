@@ -8,6 +8,11 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'supercluster',
   'kdbush',
+  'p-limit',
+  'p-retry',
+  'p-timeout',
+  'yocto-queue',
+  'is-network-error',
 ];
 
 const transformIgnorePatterns = [

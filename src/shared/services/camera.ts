@@ -25,7 +25,7 @@ export interface CameraViewProps {
   isActive: boolean;
   /** Called about 3 times a second while the camera delivers frames, with or without a result. */
   onFrame: () => void;
-  /** Called at most once for each completed recognition. */
+  /** Called once for each recognition that found text. An empty result may repeat. */
   onOcrResult: (result: OcrResult) => void;
   onError: (error: Error) => void;
 }

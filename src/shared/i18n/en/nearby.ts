@@ -1,0 +1,23 @@
+export const nearby = {
+  title: 'Nearby',
+  map: 'Map',
+  list: 'List',
+  update: 'Update my location',
+  subtitle: 'Find your stop',
+  stopCount_zero: 'No bus stop within {{radius}}',
+  stopCount_one: '1 stop within {{radius}}',
+  stopCount_other: '{{count}} stops within {{radius}}',
+  noStopsMessage: 'Search by stop code, road or name instead.',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  mapUnavailable: 'Map unavailable',
+  mapUnavailableMessage: 'The list and search still reach every stop.',
+  showList: 'Show the list',
+  spoken: {
+    map: 'Map of bus stops',
+    list: 'List of bus stops',
+    mapShown: 'Showing the map. The list and search reach the same stops.',
+    cluster: '{{stopCount}} stops. Zoom in',
+    yourLocation: 'Your location',
+  },
+} as const;
