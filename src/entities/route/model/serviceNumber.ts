@@ -18,3 +18,14 @@ export function compareServiceNumbers(first: string, second: string): number {
   if (firstKey === secondKey) return 0;
   return firstKey < secondKey ? -1 : 1;
 }
+
+export function includesService(serviceNumbers: readonly string[], serviceNo: string): boolean {
+  return serviceNumbers.some((candidate) => isSameService(candidate, serviceNo));
+}
+
+/** Removes `serviceNo` from `serviceNumbers`, or adds it in natural order. */
+export function toggleService(serviceNumbers: readonly string[], serviceNo: string): string[] {
+  return includesService(serviceNumbers, serviceNo)
+    ? serviceNumbers.filter((candidate) => !isSameService(candidate, serviceNo))
+    : [...serviceNumbers, serviceNo].sort(compareServiceNumbers);
+}

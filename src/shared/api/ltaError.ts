@@ -1,0 +1,15 @@
+/** `unavailable` covers a refusal, a server error and a reply of the wrong shape. */
+export type LtaFailure = 'missingKey' | 'offline' | 'timeout' | 'rateLimited' | 'unavailable';
+
+export class LtaError extends Error {
+  readonly failure: LtaFailure;
+
+  constructor(failure: LtaFailure, path: string) {
+    super(`LTA request to ${path} failed: ${failure}`);
+    this.failure = failure;
+  }
+}
+
+export function getLtaFailure(error: unknown): LtaFailure {
+  return error instanceof LtaError ? error.failure : 'unavailable';
+}
