@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { DetectScreenProps } from '../../../shared/navigation/routes';
+import { Screen } from '../../../shared/ui/Screen';
+import { CameraUnavailable } from './CameraUnavailable';
+import { Scanner } from './Scanner';
+import { useCameraAccess } from './useCameraAccess';
+
+export function DetectScreen({ navigation, route }: DetectScreenProps): ReactElement {
+  const isFocused = useIsFocused();
+  const { access, requestAccess } = useCameraAccess();
+  const stop = route.params ?? null;
+
+  // Leaving the tab unmounts the scanner, so no camera session or result outlives a visit.
+  if (!isFocused || access === null) return <Screen />;
+  if (access !== 'granted') {
+    return (
+      <CameraUnavailable
+        access={access}
+        stop={stop}
+        onRequestAccess={requestAccess}
+        onFindStop={() => navigation.navigate('NearbyTab')}
+      />
+    );
+  }
+  return (
+    <Scanner
+      key={stop?.stopCode}
+      stop={stop}
+      onTargetsChange={(targetServiceNumbers) => navigation.setParams({ targetServiceNumbers })}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../../shared/config/theme';
+import { useAccessibilityFocus } from '../../../shared/hooks/useAccessibilityFocus';
+import { joinClauses } from '../../../shared/i18n/phrases';
+import { t } from '../../../shared/i18n/translate';
+import type { DetectParams } from '../../../shared/navigation/routes';
+import { AppText } from '../../../shared/ui/AppText';
+import { BackButton } from '../../../shared/ui/BackButton';
+import { Card } from '../../../shared/ui/Card';
+import { layout } from '../../../shared/ui/layout';
+import { SpokenGroup } from '../../../shared/ui/SpokenGroup';
+import { useTheme } from '../../../shared/ui/ThemeProvider';
+import { Toolbar } from '../../../shared/ui/Toolbar';
+import { formatGoal } from '../speech/openingMessage';
+import { ChangeTargetsButton } from './ChangeTargetsButton';
+
+interface GoalPanelProps {
+  stop: DetectParams | null;
+  isPaused: boolean;
+  onTargetsChange: (targetServiceNumbers: readonly string[]) => void;
+}
+
+export function GoalPanel({ stop, isPaused, onTargetsChange }: GoalPanelProps): ReactElement {
+  const { isStacked } = useTheme();
+  const titleRef = useAccessibilityFocus(true);
+
+  // The opening message speaks the goal, so the title does not say it a second time.
+  const title = (
+    <SpokenGroup
+      ref={titleRef}
+      role="heading"
+      spokenLabel={joinClauses([t('detection.title'), isPaused && t('detection.paused')])}
+      style={!isStacked && layout.fill}
+    >
+      <AppText variant="label">
+        {isPaused ? t('detection.paused') : formatGoal(stop?.targetServiceNumbers ?? [])}
+      </AppText>
+      {stop && (
+        <AppText variant="secondary" color="textSecondary">
+          {stop.stopName}
+        </AppText>
+      )}
+    </SpokenGroup>
+  );
+  const changeButton = stop && (
+    <ChangeTargetsButton stop={stop} onTargetsChange={onTargetsChange} />
+  );
+
+  if (isStacked) {
+    return (
+      <Card style={styles.panel}>
+        {stop && <Toolbar>{changeButton}</Toolbar>}
+        {title}
+      </Card>
+    );
+  }
+  return (
+    <Card style={[layout.row, styles.panel]}>
+      {stop && <BackButton />}
+      {title}
+      {changeButton}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { gap: SPACING.small, padding: SPACING.gap } });

@@ -1,0 +1,90 @@
+import { millisecondsInSecond } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADII, SPACING, TYPOGRAPHY, type ColorName } from '../../../shared/config/theme';
+import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
+import { joinClauses } from '../../../shared/i18n/phrases';
+import { t } from '../../../shared/i18n/translate';
+import { AppText } from '../../../shared/ui/AppText';
+import { Icon, type IconName } from '../../../shared/ui/Icon';
+import { layout } from '../../../shared/ui/layout';
+import { SpokenGroup } from '../../../shared/ui/SpokenGroup';
+import { useTheme } from '../../../shared/ui/ThemeProvider';
+import type { ServiceClassification } from '../model/detection';
+import {
+  formatResultAge,
+  getDetectionMessage,
+  type SpokenResult,
+} from '../speech/detectionMessages';
+
+/** After this time the bus may have left, so the panel loses its fill and shows its age. */
+const MAX_CURRENT_AGE_MS = 8_000;
+/** The width of the screen's and the panel's padding, the word "Bus" and the icon. */
+const RESERVED_WIDTH = 204;
+const DIGIT_WIDTH = 0.68 * TYPOGRAPHY.detectionNumber.fontSize;
+
+const APPEARANCES: Record<ServiceClassification, { color: ColorName; icon: IconName }> = {
+  target: { color: 'success', icon: 'checkmark-circle' },
+  wrongBus: { color: 'danger', icon: 'close-circle' },
+  other: { color: 'text', icon: 'bus' },
+};
+
+export function ResultPanel({ result }: { result: SpokenResult }): ReactElement {
+  const { colors } = useTheme();
+  const { serviceNo, classification, spokenAtMs } = result;
+  const { color, icon } = APPEARANCES[classification];
+  const ageMs = useCurrentTime(millisecondsInSecond) - spokenAtMs;
+  const age = ageMs > MAX_CURRENT_AGE_MS ? formatResultAge(ageMs) : null;
+  const contentColor = age ? color : 'onFill';
+  const numberScale =
+    (useWindowDimensions().width - RESERVED_WIDTH) / (serviceNo.length * DIGIT_WIDTH);
+
+  return (
+    <SpokenGroup
+      // The label leaves out the seconds: a screen reader would start over each time they changed.
+      spokenLabel={joinClauses([getDetectionMessage(result), age && t('detection.spoken.earlier')])}
+      style={[
+        styles.panel,
+        { backgroundColor: colors[age ? 'surface' : color], borderColor: colors[color] },
+      ]}
+    >
+      <View style={layout.tightRow}>
+        <View style={styles.bus}>
+          <AppText variant="display" color={contentColor} maxScale={1}>
+            {t('detection.result.bus')}
+          </AppText>
+          <AppText
+            variant="detectionNumber"
+            color={contentColor}
+            maxScale={Math.min(1, numberScale)}
+          >
+            {serviceNo}
+          </AppText>
+        </View>
+        <Icon name={icon} color={contentColor} size={40} />
+      </View>
+      {classification !== 'other' && (
+        <AppText variant="display" color={contentColor} maxScale={1}>
+          {t(`detection.result.${classification}`)}
+        </AppText>
+      )}
+      {age && <AppText variant="label">{age}</AppText>}
+    </SpokenGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.small,
+    borderRadius: RADII.card,
+    borderWidth: 3,
+  },
+  bus: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.small,
+  },
+});
