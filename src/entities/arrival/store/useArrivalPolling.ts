@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
+import { useServices } from '../../../shared/services/ServicesContext';
+import { REFRESH_INTERVAL_MS } from '../model/freshness';
+import { useArrivalStore } from './arrivalStore';
+
+/** Decides when `sendRequest` runs. Screens that poll many stops share one queue. */
+export type RequestScheduler = (sendRequest: () => Promise<void>) => Promise<void>;
+
+const sendImmediately: RequestScheduler = (sendRequest) => sendRequest();
+
+/** Refreshes a stop on opening, every 30 s and on reconnection, while the screen is active. */
+export function useArrivalPolling(
+  stopCode: string,
+  scheduleRequest: RequestScheduler = sendImmediately,
+): void {
+  const { connectivity } = useServices();
+  const isScreenActive = useIsScreenActive();
+  const entry = useArrivalStore((state) => state.entriesByStopCode[stopCode]);
+  const refreshArrivals = useArrivalStore((state) => state.refreshArrivals);
+
+  const isCacheCurrent = useEffectEvent((): boolean => {
+    if (!entry?.arrivals || entry.failure) return false;
+    return Date.now() - entry.arrivals.fetchedAtMs < REFRESH_INTERVAL_MS;
+  });
+
+  useEffect(() => {
+    if (!isScreenActive) return;
+    let isPolling = true;
+    let isQueued = false;
+
+    function pollArrivals(): void {
+      if (isQueued) return;
+      isQueued = true;
+      void scheduleRequest(async () => {
+        isQueued = false;
+        if (isPolling) await refreshArrivals(stopCode);
+      });
+    }
+
+    let wasOnline = true;
+    void connectivity.isOnline().then((isOnline) => {
+      wasOnline = isOnline;
+      // Offline, a poll sends nothing and records the failure, which marks the cache as old.
+      if (!isOnline || !isCacheCurrent()) pollArrivals();
+    });
+    const unsubscribe = connectivity.subscribe((isOnline) => {
+      if (isOnline !== wasOnline) pollArrivals();
+      wasOnline = isOnline;
+    });
+    const timer = setInterval(pollArrivals, REFRESH_INTERVAL_MS);
+
+    return () => {
+      isPolling = false;
+      unsubscribe();
+      clearInterval(timer);
+    };
+  }, [connectivity, isScreenActive, refreshArrivals, scheduleRequest, stopCode]);
+}

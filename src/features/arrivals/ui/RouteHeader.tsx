@@ -1,0 +1,67 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BusNetwork } from '../../../entities/network/model/busNetwork';
+import {
+  formatDestination,
+  getRouteDestination,
+  getSpokenDestination,
+} from '../../../entities/network/model/destination';
+import type { BusRoute } from '../../../entities/route/model/busRoute';
+import { SPACING } from '../../../shared/config/theme';
+import { useAccessibilityFocus } from '../../../shared/hooks/useAccessibilityFocus';
+import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
+import { getSpokenBus, joinSentences } from '../../../shared/i18n/phrases';
+import { useAnnouncement } from '../../../shared/speech/useAnnouncement';
+import { AppText } from '../../../shared/ui/AppText';
+import { layout } from '../../../shared/ui/layout';
+import { ServiceBadge } from '../../../shared/ui/ServiceBadge';
+import { SpokenGroup } from '../../../shared/ui/SpokenGroup';
+import { useTheme } from '../../../shared/ui/ThemeProvider';
+import { formatTodaysHours } from '../model/operatingHours';
+
+interface RouteHeaderProps {
+  network: BusNetwork;
+  route: BusRoute;
+  /** -1 when this direction does not call at the rider's stop. */
+  riderStopIndex: number;
+}
+
+export function RouteHeader({ network, route, riderStopIndex }: RouteHeaderProps): ReactElement {
+  const { isStacked } = useTheme();
+  const nowMs = useCurrentTime(millisecondsInMinute);
+  const destination = getRouteDestination(network, route);
+  const riderStop = route.stops[riderStopIndex];
+  const timetable = (riderStop ?? route.stops[0])?.timetable;
+  const hours = timetable && formatTodaysHours(timetable, nowMs);
+  const spokenLabel = joinSentences([
+    getSpokenBus(route.serviceNo),
+    getSpokenDestination(destination),
+    hours,
+  ]);
+
+  // When the rider's stop takes focus, the header is announced instead.
+  const titleRef = useAccessibilityFocus(!riderStop);
+  useAnnouncement(riderStop ? spokenLabel : null);
+
+  return (
+    <SpokenGroup
+      ref={titleRef}
+      role="heading"
+      spokenLabel={spokenLabel}
+      style={isStacked ? styles.stacked : layout.row}
+    >
+      <ServiceBadge serviceNo={route.serviceNo} />
+      <View style={!isStacked && layout.fill}>
+        <AppText variant="heading">{formatDestination(destination)}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {hours}
+        </AppText>
+      </View>
+    </SpokenGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  stacked: { gap: SPACING.small, paddingVertical: SPACING.small },
+});

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ArrivalRow } from '../../../entities/arrival/model/arrivalRows';
+import { sortPinnedFirst } from '../../../entities/arrival/model/rowSelection';
+import { useArrivalPolling } from '../../../entities/arrival/store/useArrivalPolling';
+import { useStopArrivals } from '../../../entities/arrival/store/useStopArrivals';
+import { findFavourite } from '../../../entities/favourite/model/favourite';
+import { useFavouriteStore } from '../../../entities/favourite/store/favouriteStore';
+import { useNetworkStore } from '../../../entities/network/store/networkStore';
+import { getStopName } from '../../../entities/stop/model/stopName';
+import { t } from '../../../shared/i18n/translate';
+import type { StackScreenProps } from '../../../shared/navigation/routes';
+import { Button } from '../../../shared/ui/Button';
+import { CardList } from '../../../shared/ui/CardList';
+import { EmptyState } from '../../../shared/ui/EmptyState';
+import { layout } from '../../../shared/ui/layout';
+import { Screen } from '../../../shared/ui/Screen';
+import { SkeletonCards } from '../../../shared/ui/SkeletonCards';
+import { getDetectServices } from '../model/detectParams';
+import { ArrivalCard } from './ArrivalCard';
+import { StopHeader } from './StopHeader';
+import { useSpokenArrivals } from './useSpokenArrivals';
+
+export function StopDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'StopDetail'>): ReactElement {
+  const { stopCode, targetServiceNo } = route.params;
+  const stop = useNetworkStore((state) => state.network?.stopsByCode.get(stopCode));
+  const favourite = useFavouriteStore((state) => findFavourite(state.records, stopCode));
+  const stopArrivals = useStopArrivals(stopCode);
+  const { rows, isLoading } = stopArrivals;
+
+  const riderServices = targetServiceNo ? [targetServiceNo] : (favourite?.pinnedServices ?? []);
+  // The order is fixed on opening, so that pinning a service does not move its row.
+  const [leadingServices] = useState(riderServices);
+
+  useArrivalPolling(stopCode);
+  useSpokenArrivals(stopArrivals, riderServices);
+
+  function openDetect(): void {
+    const stopName = getStopName(stopCode, stop).name;
+    navigation.navigate('DetectTab', {
+      stopCode,
+      stopName,
+      ...getDetectServices(rows, riderServices),
+    });
+  }
+
+  function openRoute(row: ArrivalRow): void {
+    navigation.navigate('ServiceRoute', {
+      serviceNo: row.serviceNo,
+      direction: row.route?.direction ?? null,
+      stopCode,
+    });
+  }
+
+  function renderEmptyList(): ReactElement {
+    if (isLoading) return <SkeletonCards spokenLabel={t('arrivals.loading')} />;
+    const message = t(stop ? 'arrivals.noServicesMessage' : 'arrivals.unlistedStopMessage');
+    return <EmptyState icon="bus-outline" title={t('arrivals.noServices')} message={message} />;
+  }
+
+  return (
+    <Screen>
+      <CardList
+        data={isLoading ? [] : sortPinnedFirst(rows, leadingServices)}
+        keyExtractor={(row) => row.key}
+        renderItem={({ item: row }) => (
+          <ArrivalCard
+            row={row}
+            favourite={favourite}
+            isPlannedBus={row.serviceNo === targetServiceNo}
+            onPress={() => openRoute(row)}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <StopHeader
+              stopCode={stopCode}
+              stop={stop}
+              favourite={favourite}
+              stopArrivals={stopArrivals}
+            />
+            {rows.length > 0 && (
+              <Button label={t('arrivals.detect')} icon="scan" onPress={openDetect} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={renderEmptyList()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { getBriefArrivalLabel } from '../../../entities/arrival/model/arrivalLabel';
+import type { StopArrivals } from '../../../entities/arrival/model/arrivalReply';
+import { selectFeaturedRows } from '../../../entities/arrival/model/rowSelection';
+import type { StopArrivalsView } from '../../../entities/arrival/store/useStopArrivals';
+import { useSettingsStore } from '../../../entities/settings/store/settingsStore';
+import { joinSentences } from '../../../shared/i18n/phrases';
+import { t } from '../../../shared/i18n/translate';
+import { useAnnouncement } from '../../../shared/speech/useAnnouncement';
+
+interface ReplySummary {
+  arrivals: StopArrivals | null;
+  text: string;
+}
+
+/** Announces that arrivals have loaded or, with the setting on, speaks them whenever they change. */
+export function useSpokenArrivals(
+  stopArrivals: StopArrivalsView,
+  riderServices: readonly string[],
+): void {
+  const { rows, arrivals, failure, staleMinutes } = stopArrivals;
+  const isAutoSpeakEnabled = useSettingsStore((state) => state.settings.autoSpeakArrivals);
+  const isCurrent =
+    arrivals !== null && failure === null && staleMinutes === null && rows.length > 0;
+
+  // The summary is taken once for each reply. Following the countdown would speak far too often.
+  const [summary, setSummary] = useState<ReplySummary>({ arrivals: null, text: '' });
+  if (summary.arrivals !== arrivals) {
+    const labels = selectFeaturedRows(rows, riderServices).map(getBriefArrivalLabel);
+    setSummary({ arrivals, text: joinSentences(labels) || t('arrivals.noBusesDue') });
+  }
+
+  const text = isAutoSpeakEnabled ? summary.text : t('arrivals.spoken.loaded');
+  useAnnouncement(isCurrent ? text : null, { kind: isAutoSpeakEnabled ? 'guidance' : 'status' });
+}
