@@ -1,16 +1,16 @@
-import { generateSnapshot } from './generator/generateSnapshot';
+import { loadSnapshot } from './loadSnapshot';
 import { MOCK_LTA_PORT } from './mockConfig';
 import { createMockLtaServer } from './mockServer';
-import { readSnapshot, type Snapshot } from './snapshot';
+import type { Snapshot } from './snapshot';
 
 function exitWithError(message: string): never {
   console.error(`Mock LTA server: ${message}`);
   process.exit(1);
 }
 
-function readSnapshotOrExit(directory: string): Snapshot {
+function loadSnapshotOrExit(directory: string | undefined): Snapshot {
   try {
-    return readSnapshot(directory);
+    return loadSnapshot(directory);
   } catch (error) {
     exitWithError(
       `LTA_DATA_DIRECTORY (${directory}) must contain BusStops.json and BusRoutes.json. ${String(error)}`,
@@ -21,7 +21,7 @@ function readSnapshotOrExit(directory: string): Snapshot {
 const environment: Partial<Record<string, string>> = process.env;
 const host = environment.MOCK_LTA_HOST || '127.0.0.1';
 const dataDirectory = environment.LTA_DATA_DIRECTORY;
-const snapshot = dataDirectory ? readSnapshotOrExit(dataDirectory) : generateSnapshot();
+const snapshot = loadSnapshotOrExit(dataDirectory);
 
 createMockLtaServer(snapshot).listen(MOCK_LTA_PORT, host, (error) => {
   if (error) exitWithError(`cannot listen on port ${MOCK_LTA_PORT}. ${error.message}`);
