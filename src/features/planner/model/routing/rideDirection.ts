@@ -15,7 +15,7 @@ function isSameStop(first: TransitNode, second: TransitNode): boolean {
   return first.name === second.name && getDistanceMetres(first, second) <= MAX_BERTH_GAP_METRES;
 }
 
-/** The farthest call on the way back to the stop at `startIndex`, or null if there is no way back. */
+/** The farthest call before the bus returns to the stop at `startIndex`; null if it never does. */
 function findTurningIndex(nodes: readonly TransitNode[], startIndex: number): number | null {
   const startNode = getNodeAt(nodes, startIndex);
   const returnIndex = nodes.findIndex(

@@ -63,6 +63,7 @@ export function scanPattern(pattern: Pattern, context: ScanContext): Label[] {
   // When the boarded vehicle was at offset 0. It makes boardings at different calls comparable.
   let vehicleStartSeconds = Infinity;
 
+  // The search's innermost loop: indexing avoids a callback for each call.
   for (let callIndex = 0; callIndex < calls.length; callIndex += 1) {
     const { node, offsetSeconds, timetable } = calls[callIndex] as Call;
     const isNearDestination = destinationFlags[node.index] === 1;
