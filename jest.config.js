@@ -8,6 +8,8 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'supercluster',
   'kdbush',
+  'memoize',
+  'mimic-function',
   'p-limit',
   'p-retry',
   'p-timeout',

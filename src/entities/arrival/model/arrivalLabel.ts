@@ -1,5 +1,5 @@
+import memoize from 'memoize';
 import {
-  formatList,
   getSpokenBus,
   getSpokenMinutes,
   joinClauses,
@@ -8,41 +8,34 @@ import {
 import { t } from '../../../shared/i18n/translate';
 import { getSpokenDestination } from '../../network/model/destination';
 import { getSpokenName } from '../../stop/model/spokenName';
-import type { ArrivalRow, ExpectedBus } from './arrivalRows';
+import type { ArrivalRow } from './arrivalRows';
 import { listBusWarnings } from './busWarnings';
+import { getSpokenLaterBuses } from './laterBuses';
 
-// A large stop needs these fixed phrases hundreds of times, so they are looked up once.
+// Catalogue lookups dominate the time to label a large stop, so recurring phrases are cached.
 const LOADS = t('arrivals.load', { returnObjects: true });
 const BUS_TYPES = t('arrivals.spoken.busType', { returnObjects: true });
 const WHEELCHAIR_ACCESSIBLE = t('arrivals.wheelchair').toLowerCase();
-
-function getSpokenWait({ minutes, isScheduled }: ExpectedBus): string {
-  const duration = getSpokenMinutes(minutes);
-  return isScheduled ? t('arrivals.aboutValue', { value: duration }) : duration;
-}
+const getBusPhrase = memoize(getSpokenBus);
+const getLivePhrase = memoize((count: number) => t('arrivals.spoken.arrivingIn', { count }));
+const getDestinationPhrase = memoize(getSpokenDestination, { cacheKey: JSON.stringify });
 
 function getSpokenArrival({ buses: [nextBus], emptyStatus }: ArrivalRow): string {
   if (!nextBus) return t(`arrivals.status.${emptyStatus}`);
   if (nextBus.minutes === 0) return t('arrivals.arriving');
-  return t('arrivals.spoken.arrivingIn', { duration: getSpokenWait(nextBus) });
+  if (nextBus.isScheduled) return t('arrivals.spoken.arrivingInAbout', { count: nextBus.minutes });
+  return getLivePhrase(nextBus.minutes);
 }
 
 /** "Bus 190, arriving in 3 minutes, wheelchair accessible, seats available" */
 function getLeadSentence(row: ArrivalRow): string {
   const [nextBus] = row.buses;
   return joinClauses([
-    getSpokenBus(row.serviceNo),
+    getBusPhrase(row.serviceNo),
     getSpokenArrival(row),
     nextBus?.isWheelchairAccessible && WHEELCHAIR_ACCESSIBLE,
     nextBus?.load && LOADS[nextBus.load].toLowerCase(),
   ]);
-}
-
-function getLaterBusesSentence(laterBuses: readonly ExpectedBus[]): string {
-  const durations = laterBuses.map((bus) =>
-    bus.minutes === 0 ? t('arrivals.laterArriving') : getSpokenWait(bus),
-  );
-  return t('arrivals.spoken.then', { durations: formatList(durations, 'and') });
 }
 
 export function getSpokenAge(staleMinutes: number): string {
@@ -54,9 +47,9 @@ export function getArrivalLabel(row: ArrivalRow): string {
   const [nextBus, ...laterBuses] = row.buses;
   return joinSentences([
     getLeadSentence(row),
-    row.destination && getSpokenDestination(row.destination),
+    row.destination && getDestinationPhrase(row.destination),
     nextBus?.busType && BUS_TYPES[nextBus.busType],
-    laterBuses.length > 0 && getLaterBusesSentence(laterBuses),
+    laterBuses.length > 0 && getSpokenLaterBuses(laterBuses),
     ...listBusWarnings(row.buses, getSpokenName),
     row.staleMinutes !== null && getSpokenAge(row.staleMinutes),
   ]);
@@ -66,7 +59,7 @@ export function getArrivalLabel(row: ArrivalRow): string {
 export function getBriefArrivalLabel(row: ArrivalRow): string {
   return joinSentences([
     getLeadSentence(row),
-    row.isTwoWay && row.destination && getSpokenDestination(row.destination),
+    row.isTwoWay && row.destination && getDestinationPhrase(row.destination),
     ...listBusWarnings(row.buses.slice(0, 1), getSpokenName),
   ]);
 }

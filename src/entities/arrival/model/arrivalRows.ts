@@ -54,12 +54,12 @@ function findDestinationName(network: BusNetwork | null, estimate?: Estimate): s
 }
 
 function getRowDestination(
-  network: BusNetwork | null,
   service: MatchedService,
+  { network, stopCode }: ArrivalRowsInput,
 ): Destination | null {
-  if (network && service.route) return getRouteDestination(network, service.route);
+  if (network && service.route) return getRouteDestination(network, service.route, stopCode);
   const name = findDestinationName(network, service.estimates[0]);
-  return name === null ? null : { name, isLoop: false };
+  return name === null ? null : { name, viaName: null };
 }
 
 function createExpectedBus(
@@ -87,7 +87,7 @@ export function buildArrivalRows(input: ArrivalRowsInput): ArrivalRow[] {
 
   function buildRow(service: MatchedService): ArrivalRow {
     const { key, serviceNo, route, isTwoWay, estimates } = service;
-    const destination = getRowDestination(network, service);
+    const destination = getRowDestination(service, input);
     const buses = estimates
       .filter(({ arrivalMs }) => isFresh || nowMs - arrivalMs <= MAX_STALE_OVERDUE_MS)
       .map((estimate) => createExpectedBus(estimate, destination, input));

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getArrivalLabel } from '../../../entities/arrival/model/arrivalLabel';
 import type { ArrivalRow } from '../../../entities/arrival/model/arrivalRows';
+import { formatLaterBuses } from '../../../entities/arrival/model/laterBuses';
 import { BusWarnings } from '../../../entities/arrival/ui/BusWarnings';
 import { RowStatus } from '../../../entities/arrival/ui/RowStatus';
 import { ServiceLine } from '../../../entities/arrival/ui/ServiceLine';
@@ -11,7 +12,7 @@ import { SIZES, SPACING } from '../../../shared/config/theme';
 import { t } from '../../../shared/i18n/translate';
 import { AppText } from '../../../shared/ui/AppText';
 import { TouchableCard } from '../../../shared/ui/Card';
-import { formatLaterBuses } from '../model/laterBuses';
+import { useTheme } from '../../../shared/ui/ThemeProvider';
 import { PinButton } from './PinButton';
 
 interface ArrivalCardProps {
@@ -28,6 +29,7 @@ export function ArrivalCard({
   isPlannedBus,
   onPress,
 }: ArrivalCardProps): ReactElement {
+  const { isStacked } = useTheme();
   const laterBuses = row.buses.slice(1);
 
   return (
@@ -49,9 +51,10 @@ export function ArrivalCard({
               {formatDestination(row.destination)}
             </AppText>
           )}
+          {isStacked && <RowStatus row={row} />}
         </ServiceLine>
         <View style={favourite && styles.besidePin}>
-          <RowStatus row={row} />
+          {!isStacked && <RowStatus row={row} />}
           {laterBuses.length > 0 && (
             <AppText variant="secondary" color="textSecondary">
               {t('arrivals.then')}

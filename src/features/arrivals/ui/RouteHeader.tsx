@@ -30,8 +30,8 @@ interface RouteHeaderProps {
 export function RouteHeader({ network, route, riderStopIndex }: RouteHeaderProps): ReactElement {
   const { isStacked } = useTheme();
   const nowMs = useCurrentTime(millisecondsInMinute);
-  const destination = getRouteDestination(network, route);
   const riderStop = route.stops[riderStopIndex];
+  const destination = getRouteDestination(network, route, riderStop?.stopCode ?? null);
   const timetable = (riderStop ?? route.stops[0])?.timetable;
   const hours = timetable && formatTodaysHours(timetable, nowMs);
   const spokenLabel = joinSentences([
@@ -51,7 +51,7 @@ export function RouteHeader({ network, route, riderStopIndex }: RouteHeaderProps
       spokenLabel={spokenLabel}
       style={isStacked ? styles.stacked : layout.row}
     >
-      <ServiceBadge serviceNo={route.serviceNo} />
+      {!isStacked && <ServiceBadge serviceNo={route.serviceNo} />}
       <View style={!isStacked && layout.fill}>
         <AppText variant="heading">{formatDestination(destination)}</AppText>
         <AppText variant="secondary" color="textSecondary">
@@ -63,5 +63,5 @@ export function RouteHeader({ network, route, riderStopIndex }: RouteHeaderProps
 }
 
 const styles = StyleSheet.create({
-  stacked: { gap: SPACING.small, paddingVertical: SPACING.small },
+  stacked: { paddingVertical: SPACING.small },
 });

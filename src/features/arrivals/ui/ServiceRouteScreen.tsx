@@ -10,6 +10,8 @@ import { EmptyState } from '../../../shared/ui/EmptyState';
 import { Screen } from '../../../shared/ui/Screen';
 import { ScreenHeader } from '../../../shared/ui/ScreenHeader';
 import { ScrollScreen } from '../../../shared/ui/ScrollScreen';
+import { ServiceBadge } from '../../../shared/ui/ServiceBadge';
+import { useTheme } from '../../../shared/ui/ThemeProvider';
 import { Toolbar } from '../../../shared/ui/Toolbar';
 import { ToolbarButton } from '../../../shared/ui/ToolbarButton';
 import { RouteTimeline } from './RouteTimeline';
@@ -19,6 +21,7 @@ export function ServiceRouteScreen({
   route,
 }: StackScreenProps<'ServiceRoute'>): ReactElement {
   const { serviceNo, stopCode } = route.params;
+  const { isStacked } = useTheme();
   const network = useNetworkStore((state) => state.network);
   const [direction, setDirection] = useState(route.params.direction);
 
@@ -49,6 +52,12 @@ export function ServiceRouteScreen({
     <Screen>
       <View style={styles.content}>
         <Toolbar>
+          {/* With large text the header scrolls away, so the number stays here. */}
+          {isStacked && (
+            <View aria-hidden>
+              <ServiceBadge serviceNo={currentRoute.serviceNo} />
+            </View>
+          )}
           {oppositeRoute && (
             <ToolbarButton
               label={t('serviceRoute.otherDirection')}

@@ -56,7 +56,7 @@ export function StopDetailScreen({
   }
 
   function renderEmptyList(): ReactElement {
-    if (isLoading) return <SkeletonCards spokenLabel={t('arrivals.loading')} />;
+    if (isLoading) return <SkeletonCards label={t('arrivals.loading')} />;
     const message = t(stop ? 'arrivals.noServicesMessage' : 'arrivals.unlistedStopMessage');
     return <EmptyState icon="bus-outline" title={t('arrivals.noServices')} message={message} />;
   }
