@@ -79,6 +79,7 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY }],
     './plugins/withMlKitUploadsBlocked.ts',
+    './plugins/withRetainedActivity.ts',
   ],
   extra,
 };
