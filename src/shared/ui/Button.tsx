@@ -32,8 +32,10 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isStacked } = useTheme();
   const { background, border, content } = BUTTON_COLORS[variant];
+  // With large text, a main button's icon gives its width to the label.
+  const hasRoomForIcon = isCompact || !isStacked;
 
   return (
     <Touchable
@@ -46,7 +48,7 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {icon && <Icon name={icon} color={content} size={isCompact ? 20 : 24} />}
+      {icon && hasRoomForIcon && <Icon name={icon} color={content} size={isCompact ? 20 : 24} />}
       <AppText
         variant={isCompact ? 'label' : 'heading'}
         color={content}

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, type ColorName } from '../config/theme';
+import { RADII } from '../config/theme';
 import { Icon, type IconName } from './Icon';
 import { useTheme } from './ThemeProvider';
 
 interface IconBadgeProps {
   icon: IconName;
-  color?: ColorName;
   size?: number;
 }
 
-export function IconBadge({ icon, color = 'primary', size = 48 }: IconBadgeProps): ReactElement {
+export function IconBadge({ icon, size = 48 }: IconBadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -19,7 +18,7 @@ export function IconBadge({ icon, color = 'primary', size = 48 }: IconBadgeProps
         { width: size, height: size, backgroundColor: colors.tint, borderColor: colors.border },
       ]}
     >
-      <Icon name={icon} color={color} size={size / 2} />
+      <Icon name={icon} color="primary" size={size / 2} />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ColorName } from '../config/theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -9,17 +8,16 @@ import { useTheme } from './ThemeProvider';
 
 interface IconRowProps {
   icon: IconName;
-  iconColor?: ColorName;
   title: string;
   detail?: string;
 }
 
 /** A round icon beside a heading. With large text the decoration gives its width to the words. */
-export function IconRow({ icon, iconColor, title, detail }: IconRowProps): ReactElement {
+export function IconRow({ icon, title, detail }: IconRowProps): ReactElement {
   const { isStacked } = useTheme();
   return (
     <View style={layout.row}>
-      {!isStacked && <IconBadge icon={icon} color={iconColor} />}
+      {!isStacked && <IconBadge icon={icon} />}
       <View style={layout.fill}>
         <AppText variant="heading">{title}</AppText>
         {detail !== undefined && (

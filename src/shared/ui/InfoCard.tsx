@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { ColorName } from '../config/theme';
 import { joinSentences } from '../i18n/phrases';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -10,14 +9,13 @@ interface InfoCardProps {
   icon: IconName;
   title: string;
   message: string;
-  accentColor?: ColorName;
 }
 
-export function InfoCard({ icon, title, message, accentColor }: InfoCardProps): ReactElement {
+export function InfoCard({ icon, title, message }: InfoCardProps): ReactElement {
   return (
     <SpokenGroup spokenLabel={joinSentences([title, message])}>
-      <Card accentColor={accentColor}>
-        <IconRow icon={icon} iconColor={accentColor} title={title} detail={message} />
+      <Card>
+        <IconRow icon={icon} title={title} detail={message} />
       </Card>
     </SpokenGroup>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../config/theme';
 import { useAnnouncement } from '../speech/useAnnouncement';
+import { AppText } from './AppText';
 import { Card } from './Card';
 import { layout } from './layout';
 import { SpokenGroup } from './SpokenGroup';
@@ -9,14 +10,17 @@ import { useTheme } from './ThemeProvider';
 
 const CARD_OPACITIES = [1, 0.7, 0.4];
 
-/** The loading state of a list. It announces `spokenLabel`. */
-export function SkeletonCards({ spokenLabel }: { spokenLabel: string }): ReactElement {
+/** The loading state of a list. It shows and announces `label`. */
+export function SkeletonCards({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
   const barStyle = [styles.bar, { backgroundColor: colors.border }];
-  useAnnouncement(spokenLabel);
+  useAnnouncement(label);
 
   return (
-    <SpokenGroup spokenLabel={spokenLabel} style={layout.stack}>
+    <SpokenGroup spokenLabel={label} style={layout.stack}>
+      <AppText variant="label" color="textSecondary">
+        {label}
+      </AppText>
       {CARD_OPACITIES.map((opacity) => (
         <Card key={opacity} style={{ opacity }}>
           <View style={layout.spread}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../config/theme';
 import { joinSentences } from '../i18n/phrases';
@@ -24,7 +24,10 @@ export function getSpokenState({ title, message, spokenLabel }: StateContent): s
 }
 
 /** An icon, one sentence and one action, centred in the space that content would fill. */
-export function StateMessage(content: StateContent): ReactElement {
+export function StateMessage({
+  children,
+  ...content
+}: PropsWithChildren<StateContent>): ReactElement {
   const { icon, title, message, action } = content;
   const { isStacked } = useTheme();
   return (
@@ -42,6 +45,7 @@ export function StateMessage(content: StateContent): ReactElement {
           </AppText>
         )}
       </SpokenGroup>
+      {children}
       {action && <Button {...action} />}
     </View>
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { t } from '../../../shared/i18n/translate';
-import { Card } from '../../../shared/ui/Card';
 import { EmptyState } from '../../../shared/ui/EmptyState';
-import { IconRow } from '../../../shared/ui/IconRow';
 import { SkeletonCards } from '../../../shared/ui/SkeletonCards';
+import { StateMessage } from '../../../shared/ui/StateMessage';
 import { useNetworkStore } from '../store/networkStore';
 import { SyncProgressBar } from './SyncProgressBar';
 import { useDownloadFailure } from './useDownloadFailure';
@@ -14,15 +13,14 @@ export function NetworkPending(): ReactElement {
   const downloadFailure = useDownloadFailure();
 
   if (downloadFailure) return <EmptyState {...downloadFailure} />;
-  if (!progress) return <SkeletonCards spokenLabel={t('sync.loading')} />;
+  if (!progress) return <SkeletonCards label={t('sync.loading')} />;
   return (
-    <Card>
-      <IconRow
-        icon="cloud-download-outline"
-        title={t('sync.downloadingTitle')}
-        detail={t('sync.downloadingMessage')}
-      />
+    <StateMessage
+      icon="cloud-download-outline"
+      title={t('sync.downloadingTitle')}
+      message={t('sync.downloadingMessage')}
+    >
       <SyncProgressBar progress={progress} />
-    </Card>
+    </StateMessage>
   );
 }

@@ -49,7 +49,7 @@ export function StopSearchResults({
   onSelect,
 }: StopSearchResultsProps): ReactElement {
   const { result, query } = search;
-  if (!result) return <SkeletonCards spokenLabel={t('search.loading')} />;
+  if (!result) return <SkeletonCards label={t('search.loading')} />;
   const stops = getResultStops(result);
   if (stops.length === 0) return <NoResult result={result} query={query} />;
 

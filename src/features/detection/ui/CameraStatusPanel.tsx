@@ -8,7 +8,6 @@ const STATUS_ICONS: Record<CameraStatus, IconName> = {
   starting: 'camera',
   scanning: 'scan',
   paused: 'pause',
-  failed: 'warning',
 };
 
 export function CameraStatusPanel({ status }: { status: CameraStatus }): ReactElement {
@@ -17,7 +16,6 @@ export function CameraStatusPanel({ status }: { status: CameraStatus }): ReactEl
       icon={STATUS_ICONS[status]}
       title={t(`detection.status.${status}.title`)}
       message={t(`detection.status.${status}.message`)}
-      accentColor={status === 'failed' ? 'danger' : undefined}
     />
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { getSpokenName } from '../../../entities/stop/model/spokenName';
 import { t } from '../../../shared/i18n/translate';
 import type { DetectParams } from '../../../shared/navigation/routes';
-import { useServices } from '../../../shared/services/ServicesContext';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { ScreenHeader } from '../../../shared/ui/ScreenHeader';
 import { ScrollScreen } from '../../../shared/ui/ScrollScreen';
@@ -10,25 +9,16 @@ import { Toolbar } from '../../../shared/ui/Toolbar';
 import type { CameraAccess } from './useCameraAccess';
 
 interface CameraUnavailableProps {
-  access: Exclude<CameraAccess, 'granted'>;
+  reason: Exclude<CameraAccess, 'granted'> | 'failed';
   stop: DetectParams | null;
-  onRequestAccess: () => void;
-  onFindStop: () => void;
+  onAction: () => void;
 }
 
 export function CameraUnavailable({
-  access,
+  reason,
   stop,
-  onRequestAccess,
-  onFindStop,
+  onAction,
 }: CameraUnavailableProps): ReactElement {
-  const { system } = useServices();
-  const actions = {
-    undetermined: { label: t('detection.access.allow'), onPress: onRequestAccess },
-    denied: { label: t('common.openSettings'), onPress: system.openAppSettings },
-    noCamera: { label: t('detection.access.findStop'), onPress: onFindStop },
-  };
-
   return (
     <ScrollScreen>
       {stop && <Toolbar />}
@@ -38,10 +28,10 @@ export function CameraUnavailable({
         spokenSubtitle={stop ? getSpokenName(stop.stopName) : undefined}
       />
       <EmptyState
-        icon="camera-outline"
-        title={t(`detection.access.${access}.title`)}
-        message={t(`detection.access.${access}.message`)}
-        action={actions[access]}
+        icon={reason === 'failed' ? 'warning-outline' : 'camera-outline'}
+        title={t(`detection.unavailable.${reason}.title`)}
+        message={t(`detection.unavailable.${reason}.message`)}
+        action={{ label: t(`detection.unavailable.${reason}.action`), onPress: onAction }}
         announcementKind="guidance"
       />
     </ScrollScreen>

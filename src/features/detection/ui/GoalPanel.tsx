@@ -33,7 +33,7 @@ export function GoalPanel({ stop, isPaused, onTargetsChange }: GoalPanelProps): 
       spokenLabel={joinClauses([t('detection.title'), isPaused && t('detection.paused')])}
       style={!isStacked && layout.fill}
     >
-      <AppText variant="label">
+      <AppText variant={stop ? 'label' : 'heading'} style={!stop && layout.centredText}>
         {isPaused ? t('detection.paused') : formatGoal(stop?.targetServiceNumbers ?? [])}
       </AppText>
       {stop && (

@@ -19,14 +19,15 @@ import {
 
 /** After this time the bus may have left, so the panel loses its fill and shows its age. */
 const MAX_CURRENT_AGE_MS = 8_000;
-/** The width of the screen's and the panel's padding, the word "Bus" and the icon. */
-const RESERVED_WIDTH = 204;
-const DIGIT_WIDTH = 0.68 * TYPOGRAPHY.detectionNumber.fontSize;
+/** The width of the screen's and the panel's padding, and of the word "Bus". */
+const RESERVED_WIDTH = 146;
+const ICON_WIDTH = 58;
+const DIGIT_WIDTH = 0.64 * TYPOGRAPHY.detectionNumber.fontSize;
 
 const APPEARANCES: Record<ServiceClassification, { color: ColorName; icon: IconName }> = {
   target: { color: 'success', icon: 'checkmark-circle' },
   wrongBus: { color: 'danger', icon: 'close-circle' },
-  other: { color: 'text', icon: 'bus' },
+  other: { color: 'primary', icon: 'bus' },
 };
 
 export function ResultPanel({ result }: { result: SpokenResult }): ReactElement {
@@ -36,8 +37,10 @@ export function ResultPanel({ result }: { result: SpokenResult }): ReactElement 
   const ageMs = useCurrentTime(millisecondsInSecond) - spokenAtMs;
   const age = ageMs > MAX_CURRENT_AGE_MS ? formatResultAge(ageMs) : null;
   const contentColor = age ? color : 'onFill';
-  const numberScale =
-    (useWindowDimensions().width - RESERVED_WIDTH) / (serviceNo.length * DIGIT_WIDTH);
+  // The number comes first: it displaces the icon, and shrinks only when it would not fit.
+  const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
+  const numberWidth = serviceNo.length * DIGIT_WIDTH;
+  const hasRoomForIcon = numberWidth + ICON_WIDTH <= availableWidth;
 
   return (
     <SpokenGroup
@@ -45,7 +48,7 @@ export function ResultPanel({ result }: { result: SpokenResult }): ReactElement 
       spokenLabel={joinClauses([getDetectionMessage(result), age && t('detection.spoken.earlier')])}
       style={[
         styles.panel,
-        { backgroundColor: colors[age ? 'surface' : color], borderColor: colors[color] },
+        { backgroundColor: colors[age ? 'surface' : color], borderColor: colors[contentColor] },
       ]}
     >
       <View style={layout.tightRow}>
@@ -56,12 +59,12 @@ export function ResultPanel({ result }: { result: SpokenResult }): ReactElement 
           <AppText
             variant="detectionNumber"
             color={contentColor}
-            maxScale={Math.min(1, numberScale)}
+            maxScale={Math.min(1, availableWidth / numberWidth)}
           >
             {serviceNo}
           </AppText>
         </View>
-        <Icon name={icon} color={contentColor} size={40} />
+        {hasRoomForIcon && <Icon name={icon} color={contentColor} size={44} />}
       </View>
       {classification !== 'other' && (
         <AppText variant="display" color={contentColor} maxScale={1}>

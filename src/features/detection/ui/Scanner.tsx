@@ -12,6 +12,7 @@ import { Screen } from '../../../shared/ui/Screen';
 import { getRepeatMessage } from '../speech/detectionMessages';
 import { getOpeningMessage } from '../speech/openingMessage';
 import { CameraStatusPanel } from './CameraStatusPanel';
+import { CameraUnavailable } from './CameraUnavailable';
 import { GoalPanel } from './GoalPanel';
 import { ResultPanel } from './ResultPanel';
 import { ScannerControls } from './ScannerControls';
@@ -26,11 +27,6 @@ function getStatusMessage(status: CameraStatus, stop: DetectParams | null): stri
       return getOpeningMessage(stop);
     case 'paused':
       return joinSentences([t('detection.paused'), t('detection.status.paused.title')]);
-    case 'failed':
-      return joinSentences([
-        t('detection.status.failed.title'),
-        t('detection.status.failed.message'),
-      ]);
   }
 }
 
@@ -44,34 +40,32 @@ export function Scanner({ stop, onTargetsChange }: ScannerProps): ReactElement {
   const playMessage = usePlayback();
   const { status, isCameraActive, toggleCamera, handleFrame, handleError } = useCameraStatus();
   const { lastResult, processOcrResult } = useBusDetection(stop, isCameraActive);
-  const hasFailed = status === 'failed';
-  useAnnouncement(getStatusMessage(status, stop), { kind: 'guidance' });
+  const isPaused = status === 'paused';
+  useAnnouncement(status === 'failed' ? null : getStatusMessage(status, stop), {
+    kind: 'guidance',
+  });
 
+  // This unmounts the camera view, so Retry opens a new session.
+  if (status === 'failed')
+    return <CameraUnavailable reason="failed" stop={stop} onAction={toggleCamera} />;
   return (
     <Screen>
       <View style={layout.fill}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          {/* A failed camera is unmounted, so that Retry opens a new session. */}
-          {!hasFailed && (
-            <camera.View
-              isActive={isCameraActive}
-              onFrame={handleFrame}
-              onOcrResult={processOcrResult}
-              onError={handleError}
-            />
-          )}
+          <camera.View
+            isActive={isCameraActive}
+            onFrame={handleFrame}
+            onOcrResult={processOcrResult}
+            onError={handleError}
+          />
         </View>
         <ScrollView contentContainerStyle={styles.top}>
-          <GoalPanel stop={stop} isPaused={status === 'paused'} onTargetsChange={onTargetsChange} />
+          <GoalPanel stop={stop} isPaused={isPaused} onTargetsChange={onTargetsChange} />
         </ScrollView>
         <View style={styles.bottom}>
-          {lastResult && !hasFailed ? (
-            <ResultPanel result={lastResult} />
-          ) : (
-            <CameraStatusPanel status={status} />
-          )}
+          {lastResult ? <ResultPanel result={lastResult} /> : <CameraStatusPanel status={status} />}
           <ScannerControls
-            status={status}
+            isPaused={isPaused}
             onToggle={toggleCamera}
             onRepeat={() => playMessage(getRepeatMessage(lastResult, Date.now()))}
           />

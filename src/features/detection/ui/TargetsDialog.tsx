@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { includesService, toggleService } from '../../../entities/route/model/serviceNumber';
-import { SPACING } from '../../../shared/config/theme';
+import { SIZES, SPACING } from '../../../shared/config/theme';
 import { getSpokenBus } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
 import { Button } from '../../../shared/ui/Button';
@@ -37,6 +37,7 @@ export function TargetsDialog({ stopServices, onDone }: TargetsDialogProps): Rea
               spokenLabel={getSpokenBus(serviceNo)}
               icon={isTarget ? 'checkmark' : undefined}
               variant={isTarget ? 'primary' : 'secondary'}
+              isCompact
               onPress={() => setTargets(toggleService(targets, serviceNo))}
               style={[styles.option, { minWidth: isStacked ? '48%' : '31.5%' }]}
             />
@@ -49,5 +50,5 @@ export function TargetsDialog({ stopServices, onDone }: TargetsDialogProps): Rea
 }
 
 const styles = StyleSheet.create({
-  option: { gap: SPACING.tiny, paddingHorizontal: SPACING.tiny },
+  option: { gap: SPACING.tiny, minHeight: SIZES.mainControl, paddingHorizontal: SPACING.tiny },
 });

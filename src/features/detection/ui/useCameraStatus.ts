@@ -6,10 +6,10 @@ import { useServices } from '../../../shared/services/ServicesContext';
 const FRAME_TIMEOUT_MS = 5_000;
 const FRAME_CHECK_INTERVAL_MS = 250;
 
-export type CameraStatus = 'starting' | 'scanning' | 'paused' | 'failed';
+export type CameraStatus = 'starting' | 'scanning' | 'paused';
 
 interface CameraControls {
-  status: CameraStatus;
+  status: CameraStatus | 'failed';
   isCameraActive: boolean;
   /** Pauses a running camera, and starts a paused or failed one. */
   toggleCamera: () => void;
@@ -20,7 +20,7 @@ interface CameraControls {
 export function useCameraStatus(): CameraControls {
   const { system } = useServices();
   const isAppActive = useIsAppActive();
-  const [status, setStatus] = useState<CameraStatus>('starting');
+  const [status, setStatus] = useState<CameraControls['status']>('starting');
   const lastFrameAtMsRef = useRef(0);
   const isRunning = status === 'starting' || status === 'scanning';
   const isCameraActive = isRunning && isAppActive;

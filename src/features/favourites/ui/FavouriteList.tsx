@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../../shared/ui/ScreenHeader';
 import { FavouriteArrivals } from './FavouriteArrivals';
 import { FavouriteCard } from './FavouriteCard';
 import { FavouriteEditControls } from './FavouriteEditControls';
+import { useFailureAnnouncement } from './useFailureAnnouncement';
 
 export function FavouriteList({ navigation, route }: StackScreenProps<'Favourites'>): ReactElement {
   const favourites = useFavouriteStore((state) => state.records);
@@ -23,6 +24,7 @@ export function FavouriteList({ navigation, route }: StackScreenProps<'Favourite
   const [scheduleRequest] = useState(() => pLimit(1));
   const listRef = useRef<FlashListRef<Favourite>>(null);
   const { requestFocus, getFocusRequest } = useFocusRequest<string>();
+  useFailureAnnouncement(favourites);
 
   const revealFavourite = useEffectEvent((stopCode: string) => {
     const index = favourites.findIndex((favourite) => favourite.stopCode === stopCode);

@@ -20,7 +20,7 @@ export function FavouritesScreen({
   return (
     <ScrollScreen>
       <ScreenHeader title={t('favourites.title')} />
-      {loadStatus === 'loading' && <SkeletonCards spokenLabel={t('favourites.loading')} />}
+      {loadStatus === 'loading' && <SkeletonCards label={t('favourites.loading')} />}
       {loadStatus === 'failed' && (
         <EmptyState
           icon="alert-circle-outline"

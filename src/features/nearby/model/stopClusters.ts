@@ -4,7 +4,7 @@ import type { MapRegion } from '../../../shared/services/map';
 import type { Coordinates } from '../../../shared/utils/geo';
 
 /** In units where the map's width is 512 to 1024, this keeps pins at least a fingertip apart. */
-const CLUSTER_RADIUS = 110;
+const CLUSTER_RADIUS = 120;
 const MIN_ZOOM = 9;
 const MAX_CLUSTER_ZOOM = 18;
 
@@ -19,9 +19,10 @@ export interface StopClusters {
   findPins: (region: MapRegion) => MapPin[];
 }
 
-export function createStopClusters(stops: readonly BusStop[]): StopClusters {
+/** Pins grow with `textScale`, so they are kept further apart. */
+export function createStopClusters(stops: readonly BusStop[], textScale: number): StopClusters {
   const index = new Supercluster<{ stop: BusStop }, object>({
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS * textScale,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_CLUSTER_ZOOM,
   });

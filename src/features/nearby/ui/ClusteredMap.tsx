@@ -35,8 +35,8 @@ export interface ClusteredMapProps {
 
 export function ClusteredMap({ stops, riderLocation, onSelect }: ClusteredMapProps): ReactElement {
   const { map } = useServices();
-  const { themeName } = useTheme();
-  const clusters = useMemo(() => createStopClusters(stops), [stops]);
+  const { themeName, textScale } = useTheme();
+  const clusters = useMemo(() => createStopClusters(stops, textScale), [stops, textScale]);
   const [region, setRegion] = useMapRegion(riderLocation);
   useAnnouncement(t('nearby.spoken.mapShown'));
 

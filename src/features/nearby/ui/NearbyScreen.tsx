@@ -28,6 +28,7 @@ export function NearbyScreen({ navigation }: StackScreenProps<'Nearby'>): ReactE
 
   const riderLocation = locationResult?.status === 'located' ? locationResult.coordinates : null;
   const nearbyStops = network && riderLocation ? findNearbyStops(network, riderLocation) : [];
+  const isCountShown = nearbyStops.length > 0 && !search.hasQuery;
   const otherViewMode = viewMode === 'list' ? 'map' : 'list';
 
   function toggleViewMode(): void {
@@ -64,10 +65,8 @@ export function NearbyScreen({ navigation }: StackScreenProps<'Nearby'>): ReactE
     <ScrollScreen>
       <ScreenHeader
         title={t('nearby.title')}
-        subtitle={
-          nearbyStops.length > 0 ? formatStopCount(nearbyStops.length) : t('nearby.subtitle')
-        }
-        spokenSubtitle={nearbyStops.length > 0 ? getSpokenStopCount(nearbyStops.length) : undefined}
+        subtitle={isCountShown ? formatStopCount(nearbyStops.length) : t('nearby.subtitle')}
+        spokenSubtitle={isCountShown ? getSpokenStopCount(nearbyStops.length) : undefined}
       >
         {network && (
           <View style={layout.wrap}>

@@ -30,7 +30,7 @@ export function NearbyStopList({
   const countMessage = getSpokenStopCount(nearbyStops.length);
   useAnnouncement(nearbyStops.length > 0 ? countMessage : null);
 
-  if (!locationResult) return <SkeletonCards spokenLabel={t('location.locating')} />;
+  if (!locationResult) return <SkeletonCards label={t('location.locating')} />;
   if (locationResult.status !== 'located') {
     return <LocationFailureState failure={locationResult.status} onRetry={onUpdateLocation} />;
   }

@@ -54,7 +54,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
         />
       );
     }
-    if (!outcome) return <SkeletonCards spokenLabel={t('planner.planning')} />;
+    if (!outcome) return <SkeletonCards label={t('planner.planning')} />;
     if ('locationFailure' in outcome)
       return <LocationFailureState failure={outcome.locationFailure} onRetry={planAgain} />;
     if (outcome.result.status !== 'found')

@@ -23,11 +23,13 @@ function RideDirections({ leg }: { leg: RideLeg }): ReactElement {
           {t('planner.rideLength', { stops, minutes: leg.minutes })}
         </AppText>
       </View>
+      {leg.waitMinutes > 0 && (
+        <AppText variant="secondary" color="textSecondary">
+          {t('planner.wait', { minutes: leg.waitMinutes })}
+        </AppText>
+      )}
       <AppText variant="secondary" color="textSecondary">
-        {t(leg.waitMinutes > 0 ? 'planner.boardAfterWait' : 'planner.board', {
-          place: leg.fromName,
-          minutes: leg.waitMinutes,
-        })}
+        {t('planner.board', { place: leg.fromName })}
       </AppText>
       <AppText variant="secondary" color="textSecondary">
         {t('planner.towards', { place: leg.towardsName })}

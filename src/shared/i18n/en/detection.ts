@@ -13,27 +13,32 @@ export const detection = {
     wrongBus: 'Does not stop here',
     age: '{{duration}} ago',
   },
-  access: {
+  unavailable: {
     undetermined: {
       title: 'Hear which bus is coming',
       message: 'Mynah reads bus numbers with the camera. Pictures are never saved or sent.',
+      action: 'Allow camera',
     },
     denied: {
       title: 'Camera is off',
       message: 'Mynah needs the camera to read bus numbers. Pictures are never saved or sent.',
+      action: 'Open Settings',
     },
     noCamera: {
       title: 'No camera found',
       message: 'Mynah needs a back camera to read bus numbers. You can still check arrivals.',
+      action: 'Find a stop',
     },
-    allow: 'Allow camera',
-    findStop: 'Find a stop',
+    failed: {
+      title: 'Camera stopped',
+      message: 'Mynah cannot see any buses until you retry.',
+      action: 'Retry',
+    },
   },
   status: {
     starting: { title: 'Starting camera', message: 'Hold your phone upright.' },
     scanning: { title: 'Scanning', message: 'Point the camera at oncoming buses.' },
     paused: { title: 'Not looking for buses', message: 'Tap Resume to start again.' },
-    failed: { title: 'Camera stopped', message: 'Mynah cannot see any buses. Tap Retry.' },
   },
   targets: {
     title: 'Which bus is yours?',

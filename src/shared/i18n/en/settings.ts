@@ -40,7 +40,7 @@ export const settings = {
     accessed: 'accessed {{date}}',
     notAccessed: 'not downloaded yet',
     fontTitle: 'Typeface',
-    font: 'Atkinson Hyperlegible Next, from the Braille Institute of America, is used under the SIL Open Font License 1.1.',
+    font: 'Atkinson Hyperlegible Next is copyright 2020–2024 The Atkinson Hyperlegible Next Project Authors, and is used under the SIL Open Font License 1.1: openfontlicense.org.',
   },
   spoken: {
     option: '{{group}}: {{option}}',
