@@ -1,0 +1,15 @@
+export function createFakeConnectivity() {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  return {
+    isOnline: async () => isOnline,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(isOnline));
+    },
+  };
+}
