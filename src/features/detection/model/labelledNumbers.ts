@@ -5,6 +5,7 @@ const LABELS = [
   ...['TEL', 'CALL', 'SGD', 'LIMIT', 'MAX'],
   // Only the airport's terminals are numbered: "KENT RIDGE TERMINAL 95" is bus 95.
   'TERMINAL(?= ?[1-5]\\b)',
+  'AIRPORT TER',
 ].join('|');
 
 /**

@@ -9,6 +9,10 @@ describe('removeLabelledNumbers', () => {
     expect(removeLabelledNumbers('Blk 123A Bedok North Ave. 2')).toBe('Blk Bedok North Ave');
   });
 
+  it('removes the number of an abbreviated airport terminal', () => {
+    expect(removeLabelledNumbers('36 CHANGI AIRPORT TER 2')).toBe('36 CHANGI AIRPORT TER');
+  });
+
   it.each(['JURONG EAST 51', 'JURONG WEST 99', 'WEST COAST 175'])(
     'does not treat the end of a word in "%s" as ST',
     (text) => {
