@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 /** Reads one JSON case from each non-blank line of `casesPath`. */
 export function readCases<Case>(casesPath: string, caseSchema: z.ZodType<Case>): Case[] {
-  const lines = new TextDecoder().decode(readFileSync(casesPath)).split('\n');
-  return lines.flatMap((line, lineIndex) => {
+  const text = new TextDecoder().decode(readFileSync(casesPath));
+  if (text.trim() === '') throw new Error(`${casesPath} has no cases`);
+  return text.split('\n').flatMap((line, lineIndex) => {
     if (line.trim() === '') return [];
     try {
       return [caseSchema.parse(JSON.parse(line))];
