@@ -1,66 +1,54 @@
-import { createSearchLayer, type SearchLayer, type Transition } from './searchLayer';
+import { createSearchLayer, type SearchLayer } from './searchLayer';
 import { buildTransferTable } from './transferTable';
-import type { BusPattern, TransitGraph, TransitNode } from './transitGraph';
+import type { Pattern, TransitGraph, TransitNode } from './transitGraph';
 
-interface DestinationBuses {
-  patterns: BusPattern[];
-  /** The nodes from which those patterns have yet to reach the destination. */
-  boardingNodes: TransitNode[];
-}
-
-function findDestinationBuses(graph: TransitGraph, destinationFlags: Uint8Array): DestinationBuses {
-  const buses: DestinationBuses = { patterns: [], boardingNodes: [] };
-  for (const pattern of graph.busPatterns) {
-    const lastIndex = pattern.calls.findLastIndex(({ node }) => destinationFlags[node.index] === 1);
-    if (lastIndex === -1) continue;
-    buses.patterns.push(pattern);
-    buses.boardingNodes.push(...pattern.calls.slice(0, lastIndex).map((call) => call.node));
-  }
-  return buses;
+/** The nodes from which `pattern` has yet to call at one of `destinationNodes`. */
+function findUpstreamNodes(
+  pattern: Pattern,
+  destinationNodes: readonly TransitNode[],
+): TransitNode[] {
+  const lastIndex = pattern.calls.findLastIndex((call) => destinationNodes.includes(call.node));
+  return pattern.calls.slice(0, lastIndex).map((call) => call.node);
 }
 
 /**
  * The sequences of rides that a journey may take, as a state machine whose initial layer comes
  * first: any number of MRT rides and at most two buses. Two buses may lead to the MRT, but a
- * second bus after an MRT ride is the last ride.
+ * second bus after an MRT ride is the final ride.
  */
 export function buildSearchLayers(
   graph: TransitGraph,
-  destinationFlags: Uint8Array,
+  destinationNodes: readonly TransitNode[],
 ): [SearchLayer, ...SearchLayer[]] {
   const { nodeCount, stationNodes, transfersToAnyNode, transfersToStations } = graph;
-  const destinationBuses = findDestinationBuses(graph, destinationFlags);
-  const transfersToStationsOrLastBus = buildTransferTable(
-    [...stationNodes, ...destinationBuses.boardingNodes],
+  const destinationPatterns = new Set(destinationNodes.flatMap((node) => node.patterns));
+  const finalRailPatterns = graph.railPatterns.filter((pattern) =>
+    destinationPatterns.has(pattern),
+  );
+  const finalBusPatterns = graph.busPatterns.filter((pattern) => destinationPatterns.has(pattern));
+  const finalPatterns = [...finalRailPatterns, ...finalBusPatterns];
+  const canArriveByMrt = finalRailPatterns.length > 0;
+
+  const finalBusNodes = finalBusPatterns.flatMap((pattern) =>
+    findUpstreamNodes(pattern, destinationNodes),
+  );
+  const transfersToStationsOrFinalBus = buildTransferTable(
+    [...stationNodes, ...finalBusNodes],
     nodeCount,
   );
+  const transfersAfterOneBus = canArriveByMrt ? transfersToAnyNode : transfersToStationsOrFinalBus;
 
-  const noRide = createSearchLayer([], nodeCount);
-  const mrtOnly = createSearchLayer(transfersToAnyNode, nodeCount);
-  const oneBus = createSearchLayer(transfersToAnyNode, nodeCount);
-  const oneBusAndMrt = createSearchLayer(transfersToStationsOrLastBus, nodeCount);
-  const twoBusesFirst = createSearchLayer(transfersToStations, nodeCount);
-  const finished = createSearchLayer([], nodeCount);
+  const noRide = createSearchLayer([], finalPatterns, nodeCount);
+  const mrtOnly = createSearchLayer(transfersToAnyNode, finalPatterns, nodeCount);
+  const oneBus = createSearchLayer(transfersAfterOneBus, finalPatterns, nodeCount);
+  const oneBusAndMrt = createSearchLayer(transfersToStationsOrFinalBus, finalPatterns, nodeCount);
+  const twoBusesFirst = createSearchLayer(transfersToStations, finalRailPatterns, nodeCount);
 
-  const takeMrtTo = (nextLayer: SearchLayer): Transition => ({
-    patterns: graph.railPatterns,
-    nextLayer,
-  });
-  const takeBusTo = (nextLayer: SearchLayer, patterns = graph.busPatterns): Transition => ({
-    patterns,
-    nextLayer,
-  });
-  const takeLastBus = takeBusTo(finished, destinationBuses.patterns);
-  const canArriveByMrt = stationNodes.some((node) => destinationFlags[node.index] === 1);
+  noRide.transitions = { mrt: mrtOnly, bus: oneBus };
+  mrtOnly.transitions = { mrt: mrtOnly, bus: oneBusAndMrt };
+  oneBus.transitions = { mrt: oneBusAndMrt, bus: canArriveByMrt ? twoBusesFirst : null };
+  oneBusAndMrt.transitions = { mrt: oneBusAndMrt, bus: null };
+  twoBusesFirst.transitions = { mrt: twoBusesFirst, bus: null };
 
-  noRide.transitions = [takeMrtTo(mrtOnly), takeBusTo(oneBus)];
-  mrtOnly.transitions = [takeMrtTo(mrtOnly), takeBusTo(oneBusAndMrt)];
-  oneBus.transitions = [
-    takeMrtTo(oneBusAndMrt),
-    canArriveByMrt ? takeBusTo(twoBusesFirst) : takeLastBus,
-  ];
-  oneBusAndMrt.transitions = [takeMrtTo(oneBusAndMrt), takeLastBus];
-  twoBusesFirst.transitions = [takeMrtTo(twoBusesFirst)];
-
-  return [noRide, mrtOnly, oneBus, oneBusAndMrt, twoBusesFirst, finished];
+  return [noRide, mrtOnly, oneBus, oneBusAndMrt, twoBusesFirst];
 }

@@ -16,7 +16,6 @@ export interface LabelStore {
   /** Takes a label's fields, so that the search allocates no label that it would discard. */
   isImprovement: (node: TransitNode, minutes: number, walkMetres: number) => boolean;
   setLabel: (label: Label) => void;
-  hasImprovedLabels: () => boolean;
   /** The label of each node that has improved since the previous call. */
   takeImprovedLabels: () => Label[];
 }
@@ -35,7 +34,6 @@ export function createLabelStore(nodeCount: number): LabelStore {
       bestLabels[label.node.index] = label;
       improvedLabels.set(label.node.index, label);
     },
-    hasImprovedLabels: () => improvedLabels.size > 0,
     takeImprovedLabels: () => {
       const labels = [...improvedLabels.values()];
       improvedLabels.clear();

@@ -1,11 +1,5 @@
-import { createLabelStore, type Label, type LabelStore } from './labelStore';
+import { createLabelStore, type LabelStore } from './labelStore';
 import type { Pattern, TransferTable } from './transitGraph';
-
-/** A ride on one of `patterns` takes a path into `nextLayer`. */
-export interface Transition {
-  patterns: readonly Pattern[];
-  nextLayer: SearchLayer;
-}
 
 /**
  * The labels of all paths that may continue in the same ways. A path may not walk twice in a row,
@@ -14,27 +8,31 @@ export interface Transition {
 export interface SearchLayer {
   alightingStore: LabelStore;
   boardingStore: LabelStore;
-  transitions: readonly Transition[];
-  /** The transfers to the nodes at which `transitions` can be boarded. */
+  /** The transfers to the nodes at which a path of this layer can board its next ride. */
   transfers: TransferTable;
+  /** The patterns that a path of this layer may ride to the destination. */
+  finalPatterns: readonly Pattern[];
+  /** By mode: the layer that a non-final ride leads to, or null if no such ride is allowed. */
+  transitions: Record<Pattern['mode'], SearchLayer | null>;
 }
 
-export function createSearchLayer(transfers: TransferTable, nodeCount: number): SearchLayer {
+export function createSearchLayer(
+  transfers: TransferTable,
+  finalPatterns: readonly Pattern[],
+  nodeCount: number,
+): SearchLayer {
   return {
     alightingStore: createLabelStore(nodeCount),
     boardingStore: createLabelStore(nodeCount),
-    transitions: [],
     transfers,
+    finalPatterns,
+    transitions: { mrt: null, bus: null },
   };
 }
 
-/** Extends each new alighting label of `layer` by one walk, to the next round's boarding labels. */
-export function relaxTransfers(
-  layer: SearchLayer,
-  canArriveInTime: (label: Label) => boolean,
-): void {
-  const { alightingStore, boardingStore, transfers } = layer;
-  for (const label of alightingStore.takeImprovedLabels().filter(canArriveInTime)) {
+/** Extends each new alighting label of a layer by one walk, to the next round's boarding labels. */
+export function relaxTransfers({ alightingStore, boardingStore, transfers }: SearchLayer): void {
+  for (const label of alightingStore.takeImprovedLabels()) {
     for (const transfer of transfers[label.node.index] ?? []) {
       const minutes = label.minutes + transfer.minutes;
       const walkMetres = label.walkMetres + transfer.distanceMetres;

@@ -42,9 +42,13 @@ function hasNeedlessTransfer(journey: Journey, others: readonly Journey[]): bool
   });
 }
 
-/** The longest total time at which a journey with more rides than any of `journeys` is offered. */
-export function getMaxMinutesWithExtraRide(journeys: readonly Journey[]): number {
-  return getFastestMinutes(journeys.filter(isIntuitive)) - MIN_SAVING_PER_TRANSFER_MINUTES;
+/** The longest total time at which `rideCount` rides are offered beside `journeys` of fewer. */
+export function getMaxTotalMinutes(rideCount: number, journeys: readonly Journey[]): number {
+  const limitsMinutes = journeys.filter(isIntuitive).map(({ rides, totalMinutes }) => {
+    const extraRideCount = rideCount - rides.length;
+    return totalMinutes - extraRideCount * MIN_SAVING_PER_TRANSFER_MINUTES;
+  });
+  return Math.min(...limitsMinutes);
 }
 
 /** Keeps a counterintuitive journey only if it is the best by a clear margin. */

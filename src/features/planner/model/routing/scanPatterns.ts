@@ -1,22 +1,25 @@
 import { secondsInMinute } from 'date-fns/constants';
 import type { Ride } from './journey';
 import type { Label } from './labelStore';
-import type { SearchLayer } from './searchLayer';
 import type { OperatingCheck } from './serviceHours';
-import type { Call, Pattern, TransitNode } from './transitGraph';
+import type { Call, Pattern, TransitGraph, TransitNode } from './transitGraph';
 import { roundToLegMinutes } from './travelTimes';
+import type { Walk } from './walk';
 
+/** The values that all scans of one round share. */
 export interface ScanContext {
-  /** By node index: the previous round's labels, from which the rider can board. */
-  boardingLabels: readonly (Label | undefined)[];
-  /** The layer that a path enters by taking this ride. */
-  nextLayer: SearchLayer;
-  /** By node index: 1 within walking distance of the destination, otherwise 0. */
-  destinationFlags: Uint8Array;
+  graph: TransitGraph;
   waitMinutes: number;
-  /** A path that has taken this long is not extended. */
-  maxMinutes: number;
   isOperatingAfter: OperatingCheck;
+}
+
+/** Decides where the rides of a scan may end, and receives their alighting labels. */
+export interface ScanTarget {
+  /** By node index: the walks that may follow the ride. No ride ends at a node without any. */
+  onwardWalks: readonly (readonly Walk[] | undefined)[];
+  /** Takes a label's fields, so that the scan allocates no label that would be rejected. */
+  acceptsLabel: (node: TransitNode, minutes: number, walkMetres: number) => boolean;
+  addLabel: (label: Label) => void;
 }
 
 interface Boarding {
@@ -52,13 +55,15 @@ function createAlightingLabel(
 
 /**
  * Finds the best ride to every call of `pattern` in one pass, by keeping the boarding that gives
- * the earliest arrivals. Returns the labels within walking distance of the destination.
+ * the earliest arrivals.
  */
-export function scanPattern(pattern: Pattern, context: ScanContext): Label[] {
+function scanPattern(
+  pattern: Pattern,
+  labelsByNodeIndex: readonly (Label | undefined)[],
+  { onwardWalks, acceptsLabel, addLabel }: ScanTarget,
+  { waitMinutes, isOperatingAfter }: ScanContext,
+): void {
   const { calls } = pattern;
-  const { boardingLabels, destinationFlags, waitMinutes, maxMinutes } = context;
-  const { alightingStore, transfers } = context.nextLayer;
-  const destinationLabels: Label[] = [];
   let boarding: Boarding | null = null;
   // When the boarded vehicle was at offset 0. It makes boardings at different calls comparable.
   let vehicleStartSeconds = Infinity;
@@ -66,28 +71,33 @@ export function scanPattern(pattern: Pattern, context: ScanContext): Label[] {
   // The search's innermost loop: indexing avoids a callback for each call.
   for (let callIndex = 0; callIndex < calls.length; callIndex += 1) {
     const { node, offsetSeconds, timetable } = calls[callIndex] as Call;
-    const isNearDestination = destinationFlags[node.index] === 1;
-    if (boarding && (isNearDestination || transfers[node.index])) {
+    if (boarding && onwardWalks[node.index]) {
       const minutes = boarding.minutes + roundToLegMinutes(offsetSeconds - boarding.offsetSeconds);
-      const isImprovement =
-        minutes < maxMinutes &&
-        alightingStore.isImprovement(node, minutes, boarding.label.walkMetres);
-      if (isImprovement || isNearDestination) {
-        const label = createAlightingLabel(pattern, boarding, { node, callIndex, minutes });
-        if (isImprovement) alightingStore.setLabel(label);
-        if (isNearDestination) destinationLabels.push(label);
+      if (acceptsLabel(node, minutes, boarding.label.walkMetres)) {
+        addLabel(createAlightingLabel(pattern, boarding, { node, callIndex, minutes }));
       }
     }
 
-    const label = boardingLabels[node.index];
+    const label = labelsByNodeIndex[node.index];
     if (label) {
       const minutes = label.minutes + waitMinutes;
       const startSeconds = minutes * secondsInMinute - offsetSeconds;
-      if (startSeconds < vehicleStartSeconds && context.isOperatingAfter(timetable, minutes)) {
+      if (startSeconds < vehicleStartSeconds && isOperatingAfter(timetable, minutes)) {
         boarding = { label, callIndex, offsetSeconds, minutes };
         vehicleStartSeconds = startSeconds;
       }
     }
   }
-  return destinationLabels;
+}
+
+/** Extends `boardingLabels` by one ride on each of `patterns`, and adds the results to `target`. */
+export function scanPatterns(
+  patterns: readonly Pattern[],
+  boardingLabels: readonly Label[],
+  target: ScanTarget,
+  context: ScanContext,
+): void {
+  const labelsByNodeIndex = new Array<Label | undefined>(context.graph.nodeCount);
+  for (const label of boardingLabels) labelsByNodeIndex[label.node.index] = label;
+  for (const pattern of patterns) scanPattern(pattern, labelsByNodeIndex, target, context);
 }
