@@ -29,9 +29,16 @@ export function createAppStores(services: Services): AppStores {
   const ltaClient = createLtaClient(services.ltaConfig, services.connectivity);
   const network = createNetworkStore(ltaClient, services.fileStorage);
   const notices = createNoticeStore();
-  const persistence = createPersistence(services.keyValueStorage, () =>
-    notices.getState().showNotice({ text: t('common.saveFailed'), tone: 'warning' }),
-  );
+  const { showNotice, dismissNotice } = notices.getState();
+
+  const persistence = createPersistence(services.keyValueStorage, (isStored) => {
+    const text = t('common.saveFailed');
+    if (!isStored) showNotice({ text, tone: 'warning' });
+    else if (notices.getState().notice?.text === text) dismissNotice();
+  });
+  network.subscribe(({ failure }) => {
+    if (failure === 'storage') showNotice({ text: t('sync.failure.storage'), tone: 'warning' });
+  });
 
   return {
     arrivals: createArrivalStore(ltaClient, () => network.getState().network),

@@ -9,11 +9,11 @@ import { TabButton } from './TabButton';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
 
-  function selectTab(route: { key: string; name: string }, isSelected: boolean): void {
+  function selectTab(route: { key: string; name: string }): void {
     // A selected tab's stack listens for this event and returns to its first screen.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    // Navigating without params clears the stop of an earlier visit to Detect.
-    if (!isSelected) navigation.navigate(route.name);
+    // Navigating without params also clears Detect's stop.
+    navigation.navigate(route.name);
   }
 
   return (
@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             position={index + 1}
             tabCount={state.routes.length}
             isSelected={index === state.index}
-            onPress={() => selectTab(route, index === state.index)}
+            onPress={() => selectTab(route)}
           />
         ))}
       </View>

@@ -1,6 +1,6 @@
 import type { ScreenStates } from './screenState';
 
-async function relocate(app, conditions, expectedLabel) {
+async function updateLocation(app, conditions, expectedLabel) {
   await app.launch();
   await app.setConditions(conditions);
   await app.press('Update my location');
@@ -25,12 +25,13 @@ export const nearbyStates: ScreenStates = {
     await app.launch();
     await app.expectText('Hotel Grand Pacific');
   },
-  'nearby-locating': (app) => relocate(app, { location: 'noSignal' }, 'Finding your location'),
-  'nearby-no-fix': (app) => relocate(app, { location: 'noSignal' }, 'Could not find'),
-  'nearby-denied': (app) => relocate(app, { locationPermission: 'denied' }, 'Location off'),
-  'nearby-services-off': (app) => relocate(app, { location: 'servicesOff' }, 'switched off'),
-  'nearby-approximate': (app) => relocate(app, { location: 'approximate' }, 'is approximate'),
-  'nearby-no-stops': (app) => relocate(app, { location: 'atSea' }, 'No bus stop within'),
+  'nearby-locating': (app) =>
+    updateLocation(app, { location: 'noSignal' }, 'Finding your location'),
+  'nearby-no-fix': (app) => updateLocation(app, { location: 'noSignal' }, 'Could not find'),
+  'nearby-denied': (app) => updateLocation(app, { locationPermission: 'denied' }, 'Location off'),
+  'nearby-services-off': (app) => updateLocation(app, { location: 'servicesOff' }, 'switched off'),
+  'nearby-approximate': (app) => updateLocation(app, { location: 'approximate' }, 'is approximate'),
+  'nearby-no-stops': (app) => updateLocation(app, { location: 'atSea' }, 'No bus stop within'),
   'search-results': (app) => searchStops(app, 'commonwealth station', /stops? found|shown/),
   'search-unknown-code': (app) => searchStops(app, '00000', 'No stop has the code'),
   'search-no-match': (app) => searchStops(app, 'qwxz', 'No stop found'),

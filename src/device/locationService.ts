@@ -2,7 +2,11 @@ import * as Location from 'expo-location';
 import type { LocationService } from '../shared/services/location';
 
 export const locationService: LocationService = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  async getPermission() {
+    const { status, granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
+    // Android reports an expired "Only this time" permission as denied.
+    return !granted && canAskAgain ? 'undetermined' : status;
+  },
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   isEnabled: Location.hasServicesEnabledAsync,
   async getCurrentFix() {

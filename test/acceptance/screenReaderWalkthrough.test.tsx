@@ -15,6 +15,7 @@ it.each(Object.entries(SCREEN_STATES))(
   async (_name, state) => {
     await openState(state);
 
+    expect(screen.getAllByText(state.text, { exact: false })).not.toHaveLength(0);
     expect(screen.getAllByRole('heading')).not.toHaveLength(0);
     expect(getControls()).not.toHaveLength(0);
     expect(findAccessibilityProblems()).toEqual([]);

@@ -38,3 +38,9 @@ it('requests high accuracy without a system dialog', async () => {
     mayShowUserSettingsDialog: false,
   });
 });
+
+it('reports an expired one-time permission as undetermined', async () => {
+  Object.assign(nativeLocation, { permissionStatus: 'denied', canAskAgain: true });
+
+  expect(await locationService.getPermission()).toBe('undetermined');
+});

@@ -42,7 +42,8 @@ export function createLtaClient(config: LtaConfig, connectivity: ConnectivitySer
       return await http.get<unknown>(path, { params, signal: controller.signal });
     } catch {
       // The axios error holds the AccountKey header, so it is not passed on as a cause.
-      throw new LtaError(controller.signal.aborted ? 'timeout' : 'offline', path);
+      if (controller.signal.aborted) throw new LtaError('timeout', path);
+      throw new LtaError((await connectivity.isOnline()) ? 'unavailable' : 'offline', path);
     } finally {
       clearTimeout(timer);
     }

@@ -1,4 +1,4 @@
-/** `unavailable` covers a refusal, a server error and a reply of the wrong shape. */
+/** `unavailable` covers a dropped connection, a refusal, a server error and a malformed reply. */
 export type LtaFailure = 'missingKey' | 'offline' | 'timeout' | 'rateLimited' | 'unavailable';
 
 export class LtaError extends Error {

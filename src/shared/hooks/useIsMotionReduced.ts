@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from './useAppState';
 
 /** The system's reduced motion setting, read again each time the app returns to the foreground. */
 export function useIsMotionReduced(): boolean {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from './useAppState';
 
 /** Whether this is the screen in front, with the app in the foreground. */
 export function useIsScreenActive(): boolean {

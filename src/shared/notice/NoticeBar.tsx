@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../config/theme';
 import { t } from '../i18n/translate';
 import { useAnnounceAfterFocus } from '../speech/useAnnounceAfterFocus';
@@ -16,7 +16,10 @@ export function NoticeBar(): ReactElement | null {
   const announceAfterFocus = useAnnounceAfterFocus();
 
   useEffect(() => {
-    if (notice) announceAfterFocus(notice.text);
+    if (!notice) return;
+    // The keyboard would cover the bar.
+    Keyboard.dismiss();
+    announceAfterFocus(notice.text);
   }, [announceAfterFocus, notice]);
 
   if (!notice) return null;

@@ -7,17 +7,19 @@ export interface Persistence {
   attemptWrite: (write: () => Promise<unknown>) => Promise<boolean>;
 }
 
-export function createPersistence(storage: KeyValueStorage, onWriteError: () => void): Persistence {
+export function createPersistence(
+  storage: KeyValueStorage,
+  onWriteSettled: (isStored: boolean) => void,
+): Persistence {
   return {
     storage,
     async attemptWrite(write) {
-      try {
-        await write();
-        return true;
-      } catch {
-        onWriteError();
-        return false;
-      }
+      const isStored = await write().then(
+        () => true,
+        () => false,
+      );
+      onWriteSettled(isStored);
+      return isStored;
     },
   };
 }

@@ -35,7 +35,7 @@ export function Button({
   const { colors, isStacked } = useTheme();
   const { background, border, content } = BUTTON_COLORS[variant];
   // With large text, a main button's icon gives its width to the label.
-  const hasRoomForIcon = isCompact || !isStacked;
+  const isIconVisible = isCompact || !isStacked;
 
   return (
     <Touchable
@@ -48,7 +48,7 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {icon && hasRoomForIcon && <Icon name={icon} color={content} size={isCompact ? 20 : 24} />}
+      {icon && isIconVisible && <Icon name={icon} color={content} size={isCompact ? 20 : 24} />}
       <AppText
         variant={isCompact ? 'label' : 'heading'}
         color={content}

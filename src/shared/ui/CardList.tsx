@@ -15,6 +15,7 @@ function CardSeparator(): ReactElement {
 export function CardList<Item>(listProps: CardListProps<Item>): ReactElement {
   return (
     <FlashList
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={CardSeparator}
       ListHeaderComponentStyle={styles.header}

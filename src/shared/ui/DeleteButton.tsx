@@ -6,12 +6,19 @@ import { useDialog } from './useDialog';
 
 interface DeleteButtonProps {
   name: string;
+  /** Defaults to `name`. */
+  spokenName?: string;
   dialogMessage: string;
   onDelete: () => void;
 }
 
 /** Deletes one record after a confirmation. */
-export function DeleteButton({ name, dialogMessage, onDelete }: DeleteButtonProps): ReactElement {
+export function DeleteButton({
+  name,
+  spokenName = name,
+  dialogMessage,
+  onDelete,
+}: DeleteButtonProps): ReactElement {
   const { isDialogOpen, openDialog, closeDialog, triggerRef } = useDialog();
   return (
     <>
@@ -19,12 +26,13 @@ export function DeleteButton({ name, dialogMessage, onDelete }: DeleteButtonProp
         ref={triggerRef}
         icon="trash-outline"
         variant="danger"
-        spokenLabel={t('common.deleteItem', { name })}
+        spokenLabel={t('common.deleteItem', { name: spokenName })}
         onPress={openDialog}
       />
       {isDialogOpen && (
         <DeleteDialog
           title={t('common.deleteItemQuestion', { name })}
+          spokenTitle={t('common.deleteItemQuestion', { name: spokenName })}
           message={dialogMessage}
           onConfirm={onDelete}
           onClose={closeDialog}

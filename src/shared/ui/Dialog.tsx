@@ -11,6 +11,8 @@ import { useTheme } from './ThemeProvider';
 
 export interface DialogProps {
   title: string;
+  /** Defaults to `title`. */
+  spokenTitle?: string;
   message?: string;
   /** Also called for Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
@@ -19,6 +21,7 @@ export interface DialogProps {
 /** A themed modal that holds screen reader focus. Mount it only while it is open. */
 export function Dialog({
   title,
+  spokenTitle = title,
   message,
   onClose,
   children,
@@ -41,7 +44,7 @@ export function Dialog({
           contentContainerStyle={styles.content}
         >
           <Card accentColor="outline" style={styles.card}>
-            <SpokenGroup ref={titleRef} role="heading" spokenLabel={title}>
+            <SpokenGroup ref={titleRef} role="heading" spokenLabel={spokenTitle}>
               <AppText variant={isStacked ? 'heading' : 'subtitle'}>{title}</AppText>
             </SpokenGroup>
             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}

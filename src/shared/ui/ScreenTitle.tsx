@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SPACING, TYPOGRAPHY } from '../config/theme';
-import { useAccessibilityFocus } from '../hooks/useAccessibilityFocus';
 import { AppText } from './AppText';
 import { SpokenGroup } from './SpokenGroup';
+import { useTitleFocus } from './useTitleFocus';
 
 /** The mean width of a letter in the typeface's widest words, as a share of the font size. */
 const LETTER_WIDTH_RATIO = 0.62;
@@ -25,8 +24,7 @@ export function ScreenTitle({
   variant = 'title',
   takesFocus = true,
 }: ScreenTitleProps): ReactElement {
-  const isFocused = useIsFocused();
-  const titleRef = useAccessibilityFocus(isFocused && takesFocus);
+  const titleRef = useTitleFocus(takesFocus);
   const lineWidth = useWindowDimensions().width - 2 * SPACING.screen;
   const longestWordLength = Math.max(...title.split(/[\s/-]/).map((word) => word.length));
   const longestWordWidth = longestWordLength * LETTER_WIDTH_RATIO * TYPOGRAPHY[variant].fontSize;

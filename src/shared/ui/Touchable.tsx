@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { PRESSED_OPACITY } from '../config/theme';
+import { PressTrackerContext } from './pressTracker';
 
 type StateProps = Pick<
   AccessibilityProps,
@@ -20,7 +21,7 @@ export interface TouchableProps extends StateProps {
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
+  ref?: RefObject<View | null>;
   children: ReactNode;
 }
 
@@ -29,10 +30,23 @@ export function Touchable({
   spokenLabel,
   role = 'button',
   style,
+  ref,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const pressTracker = useContext(PressTrackerContext);
+  const defaultRef = useRef<View>(null);
+  const controlRef = ref ?? defaultRef;
+
+  function handlePress(): void {
+    pressTracker?.setControl(controlRef);
+    onPress();
+  }
+
   return (
     <Pressable
+      ref={controlRef}
+      onPress={handlePress}
       role={role}
       aria-label={spokenLabel}
       style={({ pressed }) => [style, pressed && styles.pressed]}

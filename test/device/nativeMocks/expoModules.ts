@@ -25,13 +25,18 @@ const mockLocation = createResettableState(() => ({
   permissionStatus: 'granted' as PermissionStatus,
   /** The status after `requestForegroundPermissionsAsync`. */
   permissionResponse: 'granted' as PermissionStatus,
+  canAskAgain: false,
   isEnabled: true,
   coords: { latitude: 1.2968, longitude: 103.8525, accuracy: 8 as number | null },
 }));
 
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
-  getForegroundPermissionsAsync: async () => ({ status: mockLocation.permissionStatus }),
+  getForegroundPermissionsAsync: async () => ({
+    status: mockLocation.permissionStatus,
+    granted: mockLocation.permissionStatus === 'granted',
+    canAskAgain: mockLocation.canAskAgain,
+  }),
   async requestForegroundPermissionsAsync() {
     mockLocation.permissionStatus = mockLocation.permissionResponse;
     return { status: mockLocation.permissionStatus };

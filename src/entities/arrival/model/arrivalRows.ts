@@ -92,8 +92,8 @@ export function buildArrivalRows(input: ArrivalRowsInput): ArrivalRow[] {
       .filter(({ arrivalMs }) => isFresh || nowMs - arrivalMs <= MAX_STALE_OVERDUE_MS)
       .map((estimate) => createExpectedBus(estimate, destination, input));
     // LTA sometimes omits running buses, so the timetable must agree before we say none is coming.
-    const isOperating = route !== null && operatingRoutes.has(route);
-    const emptyStatus = isFresh && !isOperating ? 'notInOperation' : 'noEstimate';
+    const mayBeOperating = !network || (route !== null && operatingRoutes.has(route));
+    const emptyStatus = isFresh && !mayBeOperating ? 'notInOperation' : 'noEstimate';
     return { key, serviceNo, route, isTwoWay, destination, buses, emptyStatus, staleMinutes };
   }
 

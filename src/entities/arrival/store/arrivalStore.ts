@@ -3,16 +3,8 @@ import type { LtaClient } from '../../../shared/api/ltaClient';
 import { getLtaFailure } from '../../../shared/api/ltaError';
 import { createStoreContext } from '../../../shared/utils/requiredContext';
 import type { BusNetwork } from '../../network/model/busNetwork';
-import type { ArrivalFailure } from '../model/arrivalFailure';
-import { arrivalReplySchema, hasEstimates, type StopArrivals } from '../model/arrivalReply';
-import { getOperatingRoutes } from '../model/arrivalRows';
-
-export interface ArrivalCacheEntry {
-  /** The last good reply. A failure leaves it in place. */
-  arrivals: StopArrivals | null;
-  /** Why the latest request failed. */
-  failure: ArrivalFailure | null;
-}
+import { arrivalReplySchema, type StopArrivals } from '../model/arrivalReply';
+import { createReplyEntry, type ArrivalCacheEntry } from '../model/cacheEntry';
 
 export interface ArrivalState {
   /** In memory only. A stop has an entry once its first request has settled. */
@@ -28,11 +20,6 @@ export function createArrivalStore(
 ): StoreApi<ArrivalState> {
   const pendingRequests = new Map<string, Promise<ArrivalCacheEntry>>();
 
-  function isStopOperating(stopCode: string): boolean {
-    const network = getNetwork();
-    return network !== null && getOperatingRoutes(network, stopCode, Date.now()).length > 0;
-  }
-
   async function fetchEntry(
     stopCode: string,
     cachedArrivals: StopArrivals | null,
@@ -43,12 +30,14 @@ export function createArrivalStore(
         { BusStopCode: stopCode },
         arrivalReplySchema,
       );
-      const arrivals = { services, fetchedAtMs: Date.now() };
-      if (hasEstimates(services) || !isStopOperating(stopCode)) return { arrivals, failure: null };
-      const isCacheUseful = cachedArrivals !== null && hasEstimates(cachedArrivals.services);
-      return { arrivals: isCacheUseful ? cachedArrivals : arrivals, failure: 'emptyReply' };
+      return createReplyEntry(services, {
+        network: getNetwork(),
+        stopCode,
+        arrivals: cachedArrivals,
+        nowMs: Date.now(),
+      });
     } catch (error) {
-      return { arrivals: cachedArrivals, failure: getLtaFailure(error) };
+      return { arrivals: cachedArrivals, failure: getLtaFailure(error), settledAtMs: Date.now() };
     }
   }
 

@@ -1,11 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
+import { RATE_LIMIT_BACKOFF_MS } from '../../../shared/api/ltaClient';
 import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { REFRESH_INTERVAL_MS } from '../model/freshness';
 import { useArrivalStore } from './arrivalStore';
 
 /** Decides when `sendRequest` runs. Screens that poll many stops share one queue. */
-export type RequestScheduler = (sendRequest: () => Promise<void>) => Promise<void>;
+export type RequestScheduler = (sendRequest: () => Promise<unknown>) => Promise<unknown>;
 
 const sendImmediately: RequestScheduler = (sendRequest) => sendRequest();
 
@@ -56,4 +57,15 @@ export function useArrivalPolling(
       clearInterval(timer);
     };
   }, [connectivity, isScreenActive, refreshArrivals, scheduleRequest, stopCode]);
+
+  // The second tick after a rate limit falls just inside its backoff, so this adds one at its end.
+  const isRateLimited = entry?.failure === 'rateLimited';
+  useEffect(() => {
+    if (!isScreenActive || !isRateLimited) return;
+    const timer = setTimeout(
+      () => void scheduleRequest(() => refreshArrivals(stopCode)),
+      RATE_LIMIT_BACKOFF_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isRateLimited, isScreenActive, refreshArrivals, scheduleRequest, stopCode]);
 }

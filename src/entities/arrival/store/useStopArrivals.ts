@@ -8,6 +8,7 @@ import {
 } from '../model/arrivalFailure';
 import type { StopArrivals } from '../model/arrivalReply';
 import { buildArrivalRows, type ArrivalRow } from '../model/arrivalRows';
+import { getCurrentFailure } from '../model/cacheEntry';
 import { getStaleMinutes } from '../model/freshness';
 import { useArrivalStore } from './arrivalStore';
 
@@ -16,7 +17,7 @@ const COUNTDOWN_INTERVAL_MS = 5_000;
 export interface StopArrivalsView {
   rows: ArrivalRow[];
   arrivals: StopArrivals | null;
-  /** True until the stop's first request has settled. */
+  /** True while there is neither a reply nor a failure to show. */
   isLoading: boolean;
   staleMinutes: number | null;
   failure: ArrivalFailure | null;
@@ -30,11 +31,12 @@ export function useStopArrivals(stopCode: string): StopArrivalsView {
   const nowMs = useCurrentTime(COUNTDOWN_INTERVAL_MS);
 
   return useMemo(() => {
-    const { arrivals, failure } = entry ?? { arrivals: null, failure: null };
+    const arrivals = entry?.arrivals ?? null;
+    const failure = getCurrentFailure(entry, nowMs);
     return {
       rows: buildArrivalRows({ network, stopCode, arrivals, nowMs }),
       arrivals,
-      isLoading: !entry,
+      isLoading: !arrivals && !failure,
       staleMinutes: arrivals && getStaleMinutes(arrivals, nowMs),
       failure,
       failureMessage: failure && getFailureMessage(failure, arrivals, nowMs),

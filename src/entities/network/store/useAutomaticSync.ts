@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { RATE_LIMIT_BACKOFF_MS } from '../../../shared/api/ltaClient';
-import { useIsAppActive } from '../../../shared/hooks/useIsAppActive';
+import { useIsAppActive } from '../../../shared/hooks/useAppState';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { useNetworkStore } from './networkStore';
 

@@ -18,7 +18,7 @@ const SUNDAY = 0;
 const SATURDAY = 6;
 
 /** Public holidays are not known, so they use the hours of their day of the week. */
-export function getOperatingHours(timetable: Timetable, dayOfWeek: number): OperatingHours | null {
+function getOperatingHours(timetable: Timetable, dayOfWeek: number): OperatingHours | null {
   if (dayOfWeek === SUNDAY) return timetable.sunday;
   return dayOfWeek === SATURDAY ? timetable.saturday : timetable.weekday;
 }
@@ -27,12 +27,20 @@ function containsMinute(hours: OperatingHours | null, minute: number): boolean {
   return hours !== null && minute >= hours[0] && minute <= hours[1];
 }
 
-/** Whether `time` is within today's hours, or within yesterday's hours that run past midnight. */
+/** Yesterday's hours, if they run past midnight and include `time`. */
+function getOvernightHours(timetable: Timetable, time: SingaporeTime): OperatingHours | null {
+  const hours = getOperatingHours(timetable, (time.dayOfWeek + 6) % 7);
+  return containsMinute(hours, time.minuteOfDay + minutesInDay) ? hours : null;
+}
+
+/** Today's hours, or yesterday's until its last bus has gone. */
+export function getCurrentHours(timetable: Timetable, time: SingaporeTime): OperatingHours | null {
+  return getOvernightHours(timetable, time) ?? getOperatingHours(timetable, time.dayOfWeek);
+}
+
 export function isOperatingAt(timetable: Timetable, time: SingaporeTime): boolean {
-  const { dayOfWeek, minuteOfDay } = time;
-  const previousDayOfWeek = (dayOfWeek + 6) % 7;
+  const todaysHours = getOperatingHours(timetable, time.dayOfWeek);
   return (
-    containsMinute(getOperatingHours(timetable, dayOfWeek), minuteOfDay) ||
-    containsMinute(getOperatingHours(timetable, previousDayOfWeek), minuteOfDay + minutesInDay)
+    containsMinute(todaysHours, time.minuteOfDay) || getOvernightHours(timetable, time) !== null
   );
 }

@@ -1,22 +1,30 @@
 import type { ArrivalRow } from '../../../entities/arrival/model/arrivalRows';
-import { includesService } from '../../../entities/route/model/serviceNumber';
+import { compareServiceNumbers } from '../../../entities/route/model/serviceNumber';
+import type { BusStop } from '../../../entities/stop/model/busStop';
+import { getStopName } from '../../../entities/stop/model/stopName';
 import type { DetectParams } from '../../../shared/navigation/routes';
 
-function getServiceNumbers(rows: readonly ArrivalRow[]): string[] {
-  return [...new Set(rows.map((row) => row.serviceNo))];
+interface DetectParamsInput {
+  stopCode: string;
+  stop: BusStop | undefined;
+  rows: readonly ArrivalRow[];
+  riderServices: readonly string[];
 }
 
-/** The services that Detect checks against. A pin for a service that has left the stop is ignored. */
-export function getDetectServices(
-  rows: readonly ArrivalRow[],
-  riderServices: readonly string[],
-): Omit<DetectParams, 'stopCode' | 'stopName'> {
-  const serviceNumbers = getServiceNumbers(rows);
+export function getDetectParams({
+  stopCode,
+  stop,
+  rows,
+  riderServices,
+}: DetectParamsInput): DetectParams {
+  // A pinned service may be newer than the downloaded routes and missing from the latest reply.
+  const serviceNumbers = new Set([...rows.map((row) => row.serviceNo), ...riderServices]);
   return {
-    serviceNumbers,
-    targetServiceNumbers: serviceNumbers.filter((serviceNo) =>
-      includesService(riderServices, serviceNo),
-    ),
-    twoWayServiceNumbers: getServiceNumbers(rows.filter((row) => row.isTwoWay)),
+    stopCode,
+    stopName: getStopName(stopCode, stop).name,
+    // Without the stop's routes the list may be partial. An empty one flags no bus as wrong.
+    serviceNumbers: stop ? [...serviceNumbers].sort(compareServiceNumbers) : [],
+    targetServiceNumbers: riderServices,
+    twoWayServiceNumbers: rows.filter((row) => row.isTwoWay).map((row) => row.serviceNo),
   };
 }

@@ -1,5 +1,5 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
-import { getOperatingHours, type Timetable } from '../../../entities/route/model/timetable';
+import { getCurrentHours, type Timetable } from '../../../entities/route/model/timetable';
 import { t } from '../../../shared/i18n/translate';
 import { getSingaporeTime } from '../../../shared/utils/singaporeTime';
 
@@ -12,7 +12,7 @@ function formatBusTime(busMinute: number): string {
 
 /** "Today 6:15 am to 11:50 pm", for the day that it is in Singapore at `nowMs`. */
 export function formatTodaysHours(timetable: Timetable, nowMs: number): string {
-  const hours = getOperatingHours(timetable, getSingaporeTime(nowMs).dayOfWeek);
+  const hours = getCurrentHours(timetable, getSingaporeTime(nowMs));
   if (!hours) return t('serviceRoute.noServiceToday');
   const firstBus = formatBusTime(hours[0]);
   const lastBus = formatBusTime(hours[1]);

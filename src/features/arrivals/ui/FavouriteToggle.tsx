@@ -47,6 +47,7 @@ export function FavouriteToggle({ stopCode, stop, favourite }: FavouriteTogglePr
       {isDialogOpen && favourite && (
         <DeleteDialog
           title={t('common.deleteItemQuestion', { name: favourite.label ?? name })}
+          spokenTitle={t('common.deleteItemQuestion', { name: favourite.label ?? spokenName })}
           message={t('favourites.deleteMessage')}
           onConfirm={() => void removeFavourite(favourite)}
           onClose={closeDialog}

@@ -9,7 +9,6 @@ import {
 } from '../../../entities/network/model/destination';
 import type { BusRoute } from '../../../entities/route/model/busRoute';
 import { SPACING } from '../../../shared/config/theme';
-import { useAccessibilityFocus } from '../../../shared/hooks/useAccessibilityFocus';
 import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
 import { getSpokenBus, joinSentences } from '../../../shared/i18n/phrases';
 import { useAnnouncement } from '../../../shared/speech/useAnnouncement';
@@ -18,6 +17,7 @@ import { layout } from '../../../shared/ui/layout';
 import { ServiceBadge } from '../../../shared/ui/ServiceBadge';
 import { SpokenGroup } from '../../../shared/ui/SpokenGroup';
 import { useTheme } from '../../../shared/ui/ThemeProvider';
+import { useTitleFocus } from '../../../shared/ui/useTitleFocus';
 import { formatTodaysHours } from '../model/operatingHours';
 
 interface RouteHeaderProps {
@@ -25,9 +25,16 @@ interface RouteHeaderProps {
   route: BusRoute;
   /** -1 when this direction does not call at the rider's stop. */
   riderStopIndex: number;
+  /** While the route opens, the rider's stop takes focus and the header is announced instead. */
+  isOpening: boolean;
 }
 
-export function RouteHeader({ network, route, riderStopIndex }: RouteHeaderProps): ReactElement {
+export function RouteHeader({
+  network,
+  route,
+  riderStopIndex,
+  isOpening,
+}: RouteHeaderProps): ReactElement {
   const { isStacked } = useTheme();
   const nowMs = useCurrentTime(millisecondsInMinute);
   const riderStop = route.stops[riderStopIndex];
@@ -40,9 +47,8 @@ export function RouteHeader({ network, route, riderStopIndex }: RouteHeaderProps
     hours,
   ]);
 
-  // When the rider's stop takes focus, the header is announced instead.
-  const titleRef = useAccessibilityFocus(!riderStop);
-  useAnnouncement(riderStop ? spokenLabel : null);
+  const titleRef = useTitleFocus(!isOpening);
+  useAnnouncement(isOpening ? spokenLabel : null);
 
   return (
     <SpokenGroup

@@ -31,7 +31,14 @@ export function RouteTimeline({
   // One earlier stop shows that the list also scrolls up. Large text has no room for it.
   const firstVisibleIndex = isStacked ? riderStopIndex : riderStopIndex - 1;
 
-  const header = <RouteHeader network={network} route={route} riderStopIndex={riderStopIndex} />;
+  const header = (
+    <RouteHeader
+      network={network}
+      route={route}
+      riderStopIndex={riderStopIndex}
+      isOpening={getFocusRequest(riderStopIndex) !== null}
+    />
+  );
 
   return (
     <>

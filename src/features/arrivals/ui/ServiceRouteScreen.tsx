@@ -27,8 +27,7 @@ export function ServiceRouteScreen({
 
   const serviceRoutes =
     network?.routes.filter((busRoute) => isSameService(busRoute.serviceNo, serviceNo)) ?? [];
-  const currentRoute =
-    serviceRoutes.find((busRoute) => busRoute.direction === direction) ?? serviceRoutes[0];
+  const currentRoute = serviceRoutes.find((busRoute) => busRoute.direction === direction);
   const oppositeRoute = serviceRoutes.find((busRoute) => busRoute !== currentRoute);
 
   if (!network || !currentRoute) {

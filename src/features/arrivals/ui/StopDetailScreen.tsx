@@ -7,7 +7,7 @@ import { useStopArrivals } from '../../../entities/arrival/store/useStopArrivals
 import { findFavourite } from '../../../entities/favourite/model/favourite';
 import { useFavouriteStore } from '../../../entities/favourite/store/favouriteStore';
 import { useNetworkStore } from '../../../entities/network/store/networkStore';
-import { getStopName } from '../../../entities/stop/model/stopName';
+import { NetworkPending } from '../../../entities/network/ui/NetworkPending';
 import { t } from '../../../shared/i18n/translate';
 import type { StackScreenProps } from '../../../shared/navigation/routes';
 import { Button } from '../../../shared/ui/Button';
@@ -16,7 +16,7 @@ import { EmptyState } from '../../../shared/ui/EmptyState';
 import { layout } from '../../../shared/ui/layout';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonCards } from '../../../shared/ui/SkeletonCards';
-import { getDetectServices } from '../model/detectParams';
+import { getDetectParams } from '../model/detectParams';
 import { ArrivalCard } from './ArrivalCard';
 import { StopHeader } from './StopHeader';
 import { useSpokenArrivals } from './useSpokenArrivals';
@@ -26,7 +26,8 @@ export function StopDetailScreen({
   route,
 }: StackScreenProps<'StopDetail'>): ReactElement {
   const { stopCode, targetServiceNo } = route.params;
-  const stop = useNetworkStore((state) => state.network?.stopsByCode.get(stopCode));
+  const network = useNetworkStore((state) => state.network);
+  const stop = network?.stopsByCode.get(stopCode);
   const favourite = useFavouriteStore((state) => findFavourite(state.records, stopCode));
   const stopArrivals = useStopArrivals(stopCode);
   const { rows, isLoading } = stopArrivals;
@@ -39,12 +40,7 @@ export function StopDetailScreen({
   useSpokenArrivals(stopArrivals, riderServices);
 
   function openDetect(): void {
-    const stopName = getStopName(stopCode, stop).name;
-    navigation.navigate('DetectTab', {
-      stopCode,
-      stopName,
-      ...getDetectServices(rows, riderServices),
-    });
+    navigation.navigate('DetectTab', getDetectParams({ stopCode, stop, rows, riderServices }));
   }
 
   function openRoute(row: ArrivalRow): void {
@@ -57,6 +53,7 @@ export function StopDetailScreen({
 
   function renderEmptyList(): ReactElement {
     if (isLoading) return <SkeletonCards label={t('arrivals.loading')} />;
+    if (!network) return <NetworkPending />;
     const message = t(stop ? 'arrivals.noServicesMessage' : 'arrivals.unlistedStopMessage');
     return <EmptyState icon="bus-outline" title={t('arrivals.noServices')} message={message} />;
   }

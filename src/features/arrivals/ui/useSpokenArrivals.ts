@@ -4,6 +4,7 @@ import type { StopArrivals } from '../../../entities/arrival/model/arrivalReply'
 import { selectFeaturedRows } from '../../../entities/arrival/model/rowSelection';
 import type { StopArrivalsView } from '../../../entities/arrival/store/useStopArrivals';
 import { useSettingsStore } from '../../../entities/settings/store/settingsStore';
+import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
 import { joinSentences } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
 import { useAnnouncement } from '../../../shared/speech/useAnnouncement';
@@ -23,11 +24,15 @@ export function useSpokenArrivals(
   const isCurrent =
     arrivals !== null && failure === null && staleMinutes === null && rows.length > 0;
 
-  // The summary is taken once for each reply. Following the countdown would speak far too often.
+  // The summary is taken once for each reply and visit. The countdown would speak far too often.
+  const visibleArrivals = useIsScreenActive() ? arrivals : null;
   const [summary, setSummary] = useState<ReplySummary>({ arrivals: null, text: '' });
-  if (summary.arrivals !== arrivals) {
+  if (summary.arrivals !== visibleArrivals) {
     const labels = selectFeaturedRows(rows, riderServices).map(getBriefArrivalLabel);
-    setSummary({ arrivals, text: joinSentences(labels) || t('arrivals.noBusesDue') });
+    setSummary({
+      arrivals: visibleArrivals,
+      text: joinSentences(labels) || t('arrivals.noBusesDue'),
+    });
   }
 
   const text = isAutoSpeakEnabled ? summary.text : t('arrivals.spoken.loaded');

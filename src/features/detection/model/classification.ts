@@ -1,4 +1,4 @@
-import { isSameService } from '../../../entities/route/model/serviceNumber';
+import { includesService } from '../../../entities/route/model/serviceNumber';
 import type { ServiceClassification, StopServices } from './detection';
 
 /** An empty `serviceNumbers` means that the stop's services are unknown, so no bus is wrong. */
@@ -9,7 +9,8 @@ export function classifyService(
   if (!stopServices) return 'other';
 
   const { serviceNumbers, targetServiceNumbers } = stopServices;
-  const isMatch = (listed: string): boolean => isSameService(listed, serviceNo);
-  if (targetServiceNumbers.some(isMatch)) return 'target';
-  return serviceNumbers.length === 0 || serviceNumbers.some(isMatch) ? 'other' : 'wrongBus';
+  if (includesService(targetServiceNumbers, serviceNo)) return 'target';
+  return serviceNumbers.length === 0 || includesService(serviceNumbers, serviceNo)
+    ? 'other'
+    : 'wrongBus';
 }

@@ -1,13 +1,12 @@
 import type { AnnouncementKind, AnnouncementOptions } from '../../../shared/speech/announcement';
 import type { Announcer } from '../../../shared/speech/announcer';
-import type { Detection } from '../model/detection';
-import { getDetectionMessage } from './detectionMessages';
+import { getDetectionMessage, type ClassifiedBus } from './detectionMessages';
 
 function getTopic(serviceNo: string): string {
   return `detection/${serviceNo}`;
 }
 
-function getKind({ classification, correctedServiceNo }: Detection): AnnouncementKind {
+function getKind({ classification, correctedServiceNo }: ClassifiedBus): AnnouncementKind {
   if (correctedServiceNo) return 'correction';
   return classification === 'target' ? 'targetDetection' : 'detection';
 }
@@ -15,7 +14,7 @@ function getKind({ classification, correctedServiceNo }: Detection): Announcemen
 /** Queues `detection`. A correction also cuts off the fragment that it corrects. */
 export function announceDetection(
   announcer: Announcer,
-  detection: Detection,
+  detection: ClassifiedBus,
   callbacks: Pick<AnnouncementOptions, 'onStart' | 'onDrop'>,
 ): void {
   const fragmentTopic = detection.correctedServiceNo && getTopic(detection.correctedServiceNo);

@@ -11,8 +11,10 @@ import type { Detection } from '../model/detection';
 
 const DIGIT_NAMES = t('detection.spoken.digits', { returnObjects: true });
 
-interface ClassifiedBus extends Pick<Detection, 'serviceNo' | 'classification'> {
+export interface ClassifiedBus extends Pick<Detection, 'serviceNo' | 'classification'> {
   correctedServiceNo?: string | null;
+  /** The rider's service calls at this stop in both directions. */
+  isTwoWayTarget?: boolean;
 }
 
 /** The detection that was spoken last. */
@@ -26,11 +28,12 @@ export function getDetectionMessage({
   serviceNo,
   classification,
   correctedServiceNo,
+  isTwoWayTarget,
 }: ClassifiedBus): string {
   const bus = correctedServiceNo
     ? t('detection.spoken.correction', { service: getSpokenServiceNumber(serviceNo) })
     : getSpokenBus(serviceNo);
-  return t(`detection.spoken.${classification}`, { bus });
+  return t(`detection.spoken.${isTwoWayTarget ? 'twoWayTarget' : classification}`, { bus });
 }
 
 export function formatResultAge(ageMs: number): string {

@@ -16,26 +16,43 @@ export function getSpokenGoal(stop: DetectParams | null): string {
   return t('detection.spoken.atStop', { goal, stop: getSpokenName(stop.stopName) });
 }
 
+export function getTwoWayTargets({
+  targetServiceNumbers,
+  twoWayServiceNumbers = [],
+}: DetectParams): string[] {
+  return targetServiceNumbers.filter((serviceNo) =>
+    includesService(twoWayServiceNumbers, serviceNo),
+  );
+}
+
 function getCaution(
   kind: 'lookalikes' | 'twoWay',
   serviceNumbers: readonly string[],
 ): string | null {
   if (serviceNumbers.length === 0) return null;
   const services = formatList(serviceNumbers.map(getSpokenServiceNumber), 'and');
-  return t(`detection.spoken.${kind}`, { count: serviceNumbers.length, services });
+  return t(`detection.cautions.${kind}`, { count: serviceNumbers.length, services });
 }
 
-/** What Detect is looking for, and how the rider could still board the wrong bus. */
-export function getOpeningMessage(stop: DetectParams | null): string {
-  if (!stop) return joinSentences([getSpokenGoal(null), t('detection.status.scanning.message')]);
-  const { targetServiceNumbers, twoWayServiceNumbers = [] } = stop;
-  const twoWayTargets = targetServiceNumbers.filter((serviceNo) =>
-    includesService(twoWayServiceNumbers, serviceNo),
-  );
+/** How the rider could still board the wrong bus. Empty when there is no such risk. */
+function getCautions(stop: DetectParams, formatService: (serviceNo: string) => string): string {
+  const twoWayTargets = getTwoWayTargets(stop);
   return joinSentences([
-    getSpokenGoal(stop),
-    getCaution('lookalikes', findLookalikes(stop)),
-    getCaution('twoWay', twoWayTargets),
-    twoWayTargets.length > 0 && t('detection.spoken.checkDirection'),
+    getCaution('lookalikes', findLookalikes(stop).map(formatService)),
+    getCaution('twoWay', twoWayTargets.map(formatService)),
+    twoWayTargets.length > 0 && t('detection.cautions.checkDirection'),
   ]);
+}
+
+export function formatCautions(stop: DetectParams): string {
+  return getCautions(stop, (serviceNo) => serviceNo);
+}
+
+export function getSpokenCautions(stop: DetectParams): string {
+  return getCautions(stop, getSpokenServiceNumber);
+}
+
+export function getOpeningMessage(stop: DetectParams | null): string {
+  const advice = stop ? getSpokenCautions(stop) : t('detection.status.scanning.message');
+  return joinSentences([getSpokenGoal(stop), advice]);
 }

@@ -6,15 +6,14 @@ import { Screen } from '../../../shared/ui/Screen';
 import { CameraUnavailable } from './CameraUnavailable';
 import { Scanner } from './Scanner';
 import { useCameraAccess } from './useCameraAccess';
+import { useStopExpiry } from './useStopExpiry';
 
-export function DetectScreen({ navigation, route }: DetectScreenProps): ReactElement {
+function DetectSession({ navigation, route }: DetectScreenProps): ReactElement {
   const { system } = useServices();
-  const isFocused = useIsFocused();
   const { access, requestAccess } = useCameraAccess();
   const stop = route.params ?? null;
 
-  // Leaving the tab unmounts the scanner, so no camera session or result outlives a visit.
-  if (!isFocused || access === null) return <Screen />;
+  if (access === null) return <Screen />;
   if (access !== 'granted') {
     const actions = {
       undetermined: requestAccess,
@@ -30,4 +29,12 @@ export function DetectScreen({ navigation, route }: DetectScreenProps): ReactEle
       onTargetsChange={(targetServiceNumbers) => navigation.setParams({ targetServiceNumbers })}
     />
   );
+}
+
+export function DetectScreen(props: DetectScreenProps): ReactElement {
+  const isFocused = useIsFocused();
+  useStopExpiry(props.navigation);
+
+  // Leaving the tab unmounts the session, so neither the camera nor a result outlives a visit.
+  return isFocused ? <DetectSession {...props} /> : <Screen />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../shared/config/theme';
 import { useAccessibilityFocus } from '../../../shared/hooks/useAccessibilityFocus';
 import { joinClauses } from '../../../shared/i18n/phrases';
@@ -10,9 +10,9 @@ import { BackButton } from '../../../shared/ui/BackButton';
 import { Card } from '../../../shared/ui/Card';
 import { layout } from '../../../shared/ui/layout';
 import { SpokenGroup } from '../../../shared/ui/SpokenGroup';
+import { StatusLine } from '../../../shared/ui/StatusLine';
 import { useTheme } from '../../../shared/ui/ThemeProvider';
-import { Toolbar } from '../../../shared/ui/Toolbar';
-import { formatGoal } from '../speech/openingMessage';
+import { formatCautions, formatGoal, getSpokenCautions } from '../speech/openingMessage';
 import { ChangeTargetsButton } from './ChangeTargetsButton';
 
 interface GoalPanelProps {
@@ -31,7 +31,7 @@ export function GoalPanel({ stop, isPaused, onTargetsChange }: GoalPanelProps): 
       ref={titleRef}
       role="heading"
       spokenLabel={joinClauses([t('detection.title'), isPaused && t('detection.paused')])}
-      style={!isStacked && layout.fill}
+      style={stop && !isStacked && layout.fill}
     >
       <AppText variant={stop ? 'label' : 'heading'} style={!stop && layout.centredText}>
         {isPaused ? t('detection.paused') : formatGoal(stop?.targetServiceNumbers ?? [])}
@@ -43,23 +43,28 @@ export function GoalPanel({ stop, isPaused, onTargetsChange }: GoalPanelProps): 
       )}
     </SpokenGroup>
   );
-  const changeButton = stop && (
+  if (!stop) return <Card style={styles.panel}>{title}</Card>;
+
+  const changeButton = stop.serviceNumbers.length > 0 && (
     <ChangeTargetsButton stop={stop} onTargetsChange={onTargetsChange} />
   );
-
-  if (isStacked) {
-    return (
-      <Card style={styles.panel}>
-        {stop && <Toolbar>{changeButton}</Toolbar>}
-        {title}
-      </Card>
-    );
-  }
+  const cautions = formatCautions(stop);
   return (
-    <Card style={[layout.row, styles.panel]}>
-      {stop && <BackButton />}
-      {title}
-      {changeButton}
+    <Card style={styles.panel}>
+      <View style={layout.spread}>
+        <BackButton />
+        {!isStacked && title}
+        {changeButton}
+      </View>
+      {isStacked && title}
+      {cautions !== '' && (
+        <StatusLine
+          icon="alert-circle-outline"
+          color="warning"
+          title={cautions}
+          spokenLabel={getSpokenCautions(stop)}
+        />
+      )}
     </Card>
   );
 }

@@ -40,7 +40,7 @@ export function ResultPanel({ result }: { result: SpokenResult }): ReactElement 
   // The number comes first: it displaces the icon, and shrinks only when it would not fit.
   const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const numberWidth = serviceNo.length * DIGIT_WIDTH;
-  const hasRoomForIcon = numberWidth + ICON_WIDTH <= availableWidth;
+  const isIconVisible = numberWidth + ICON_WIDTH <= availableWidth;
 
   return (
     <SpokenGroup
@@ -64,7 +64,7 @@ export function ResultPanel({ result }: { result: SpokenResult }): ReactElement 
             {serviceNo}
           </AppText>
         </View>
-        {hasRoomForIcon && <Icon name={icon} color={contentColor} size={44} />}
+        {isIconVisible && <Icon name={icon} color={contentColor} size={44} />}
       </View>
       {classification !== 'other' && (
         <AppText variant="display" color={contentColor} maxScale={1}>

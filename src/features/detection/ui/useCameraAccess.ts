@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
+import { useIsAppActive } from '../../../shared/hooks/useAppState';
 import type { CameraService } from '../../../shared/services/camera';
 import type { PermissionStatus } from '../../../shared/services/permission';
 import { useServices } from '../../../shared/services/ServicesContext';
@@ -17,15 +17,21 @@ async function getCameraAccess(camera: CameraService): Promise<CameraAccess> {
   return hasCamera ? camera.getPermission() : 'noCamera';
 }
 
-/** Checks again each time the screen becomes active, since permission can change while away. */
+/** Checks again each time the app becomes active, since permission can change while away. */
 export function useCameraAccess(): CameraAccessControls {
   const { camera } = useServices();
-  const isScreenActive = useIsScreenActive();
+  const isAppActive = useIsAppActive();
   const [access, setAccess] = useState<CameraAccess | null>(null);
 
   useEffect(() => {
-    if (isScreenActive) void getCameraAccess(camera).then(setAccess);
-  }, [camera, isScreenActive]);
+    if (!isAppActive) return;
+    void getCameraAccess(camera).then((newAccess) =>
+      // Android reports a first refusal as undetermined when its prompt closes.
+      setAccess((oldAccess) =>
+        oldAccess === 'denied' && newAccess === 'undetermined' ? oldAccess : newAccess,
+      ),
+    );
+  }, [camera, isAppActive]);
 
   return { access, requestAccess: () => void camera.requestPermission().then(setAccess) };
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useIsAppActive } from '../../../shared/hooks/useIsAppActive';
+import { useIsAppActive } from '../../../shared/hooks/useAppState';
 import { useServices } from '../../../shared/services/ServicesContext';
 
 /** A blind rider cannot see a frozen preview, and would take its silence for an empty road. */

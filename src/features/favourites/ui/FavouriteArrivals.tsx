@@ -51,6 +51,8 @@ export function FavouriteArrivals({
     favourite.stopCode,
   );
   const featuredRows = arrivals ? selectFeaturedRows(rows, favourite.pinnedServices) : [];
+  // Natural order, so that a refresh does not swap two rows.
+  const orderedRows = rows.filter((row) => featuredRows.includes(row));
   useArrivalPolling(favourite.stopCode, scheduleRequest);
 
   function renderStatus(): ReactElement | null {
@@ -80,7 +82,7 @@ export function FavouriteArrivals({
   return (
     <>
       {renderStatus()}
-      {featuredRows.map((row) => (
+      {orderedRows.map((row) => (
         <Fragment key={row.key}>
           <Divider />
           <ArrivalLine row={row} />

@@ -30,7 +30,7 @@ export function FavouriteEditControls({
     updateRecord,
     deleteRecord,
   } = useFavouriteStore((state) => state);
-  const { name, spokenName } = useFavouriteStop(favourite);
+  const { stop, name, spokenName } = useFavouriteStop(favourite);
 
   async function moveByOffset(offset: -1 | 1): Promise<void> {
     if (!(await updateRecords((records) => moveFavourite(records, favourite.id, offset)))) return;
@@ -39,6 +39,11 @@ export function FavouriteEditControls({
     announceAfterFocus(
       t('favourites.spoken.moved', { name: spokenName, position, total: favourites.length }),
     );
+  }
+
+  function renameFavourite(newName: string): Promise<boolean> {
+    const label = newName === stop?.description ? null : newName;
+    return updateRecord(favourite.id, (record) => ({ ...record, label }));
   }
 
   async function deleteFavourite(): Promise<void> {
@@ -70,10 +75,11 @@ export function FavouriteEditControls({
             name={name}
             spokenName={spokenName}
             dialogTitle={t('favourites.renameTitle')}
-            onRename={(label) => updateRecord(favourite.id, (record) => ({ ...record, label }))}
+            onRename={renameFavourite}
           />
           <DeleteButton
-            name={spokenName}
+            name={name}
+            spokenName={spokenName}
             dialogMessage={t('favourites.deleteMessage')}
             onDelete={() => void deleteFavourite()}
           />

@@ -76,6 +76,8 @@ export function FavouriteList({ navigation, route }: StackScreenProps<'Favourite
           >
             {isEditing ? (
               <FavouriteEditControls
+                // FlashList recycles cards, and a dialog's state must not pass to another favourite.
+                key={favourite.id}
                 favourite={favourite}
                 index={index}
                 onFocusStop={(focusStopCode) => navigation.replaceParams({ focusStopCode })}

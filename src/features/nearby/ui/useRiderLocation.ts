@@ -1,21 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { locateRider, type LocationResult } from '../../../entities/location/model/locateRider';
-import { useIsAppActive } from '../../../shared/hooks/useIsAppActive';
+import { useAppState } from '../../../shared/hooks/useAppState';
+import { useIsTabFocused } from '../../../shared/hooks/useIsTabFocused';
 import { useServices } from '../../../shared/services/ServicesContext';
-
-/** Unlike `useIsFocused`, this stays true while a stop is open on top of the tab's first screen. */
-function useIsTabFocused(): boolean {
-  const tabNavigation = useNavigation().getParent();
-  const subscribeToTabs = useCallback(
-    (onChange: () => void) => {
-      tabNavigation?.addListener('state', onChange);
-      return () => tabNavigation?.removeListener('state', onChange);
-    },
-    [tabNavigation],
-  );
-  return useSyncExternalStore(subscribeToTabs, () => tabNavigation?.isFocused() ?? true);
-}
 
 interface RiderLocation {
   /** Null while locating. */
@@ -30,16 +17,19 @@ interface RiderLocation {
 export function useRiderLocation(): RiderLocation {
   const { location } = useServices();
   const isTabFocused = useIsTabFocused();
-  const isAppActive = useIsAppActive();
+  // A system alert makes the app inactive, but the rider has not left the list.
+  const isInForeground = useAppState() !== 'background';
   const [locationResult, setLocationResult] = useState<LocationResult | null>(null);
   const [requestCount, setRequestCount] = useState(0);
   // Closing the permission prompt resumes the app, which must not prompt again.
   const canPromptRef = useRef(true);
 
   useEffect(() => {
-    if (!isTabFocused || !isAppActive) return;
+    if (!isTabFocused || !isInForeground) return;
     let isCurrent = true;
     void locateRider(location, { canPrompt: canPromptRef.current }).then((result) => {
+      // A one-time permission expires, and may then be requested again.
+      if (result.status === 'located') canPromptRef.current = true;
       if (isCurrent) setLocationResult(result);
     });
     canPromptRef.current = false;
@@ -47,7 +37,7 @@ export function useRiderLocation(): RiderLocation {
       isCurrent = false;
       setLocationResult(null);
     };
-  }, [isAppActive, isTabFocused, location, requestCount]);
+  }, [isInForeground, isTabFocused, location, requestCount]);
 
   function updateLocation(): void {
     canPromptRef.current = true;

@@ -10,6 +10,7 @@ const LABEL_RADIUS_METRES = 1_000;
 export interface TripPlan {
   origin: Place;
   destination: Place;
+  departureMs: number;
   isLocationApproximate: boolean;
   result: PlanResult;
 }
@@ -42,8 +43,8 @@ export async function createTripPlan(
     destination: Place,
     isLocationApproximate = false,
   ): Promise<TripPlan> {
-    const result = await planner.planTrip({ origin, destination, departureMs: Date.now() });
-    return { origin, destination, isLocationApproximate, result };
+    const request = { origin, destination, departureMs: Date.now() };
+    return { ...request, isLocationApproximate, result: await planner.planTrip(request) };
   }
 
   if (from !== 'currentLocation' && to !== 'currentLocation') return planBetween(from, to);

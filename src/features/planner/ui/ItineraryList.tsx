@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { ApproximateLocationBanner } from '../../../entities/location/ui/ApproximateLocationBanner';
+import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
 import { joinSentences } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
 import { useAnnouncement } from '../../../shared/speech/useAnnouncement';
@@ -10,8 +12,11 @@ import { getSpokenSummary } from '../model/itineraryText';
 import type { BusLeg, Itinerary } from '../model/planner';
 import { ItineraryCard } from './ItineraryCard';
 
+const MAX_PLAN_AGE_MS = 30 * millisecondsInMinute;
+
 interface ItineraryListProps {
   itineraries: readonly Itinerary[];
+  departureMs: number;
   isNextMorning: boolean;
   isLocationApproximate: boolean;
   onPlanAgain: () => void;
@@ -20,21 +25,30 @@ interface ItineraryListProps {
 
 export function ItineraryList({
   itineraries,
+  departureMs,
   isNextMorning,
   isLocationApproximate,
   onPlanAgain,
   onOpenBusLeg,
 }: ItineraryListProps): ReactElement {
   const [fastestItinerary] = itineraries;
-  useAnnouncement(
-    joinSentences([
-      t('planner.spoken.planCount', { count: itineraries.length }),
-      fastestItinerary && getSpokenSummary(fastestItinerary),
-    ]),
-  );
+  const isOutdated = useCurrentTime(millisecondsInMinute) - departureMs > MAX_PLAN_AGE_MS;
+  const summary = joinSentences([
+    t('planner.spoken.planCount', { count: itineraries.length }),
+    fastestItinerary && getSpokenSummary(fastestItinerary),
+  ]);
+  useAnnouncement(isOutdated ? null : summary);
 
   return (
     <>
+      {isOutdated && (
+        <Banner
+          icon="time-outline"
+          title={t('planner.outdated.title')}
+          message={t('planner.outdated.message')}
+          action={{ label: t('planner.outdated.action'), onPress: onPlanAgain }}
+        />
+      )}
       {isNextMorning && (
         <Banner
           icon="moon-outline"

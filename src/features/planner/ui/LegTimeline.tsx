@@ -9,9 +9,9 @@ import { TimelineRow } from '../../../shared/ui/TimelineRow';
 import { getSpokenWalk } from '../model/itineraryText';
 import type { BusLeg, Leg, WalkLeg } from '../model/planner';
 import { getLegColor } from './legColors';
-import { RideStep } from './RideStep';
+import { RideLegDetails } from './RideLegDetails';
 
-function WalkStep({ leg }: { leg: WalkLeg }): ReactElement {
+function WalkLegDetails({ leg }: { leg: WalkLeg }): ReactElement {
   return (
     <SpokenGroup spokenLabel={getSpokenWalk(leg)}>
       <AppText variant="label">
@@ -43,9 +43,9 @@ export function LegTimeline({ legs, onOpenBusLeg }: LegTimelineProps): ReactElem
           outgoingColor={getLegColor(leg)}
         >
           {leg.mode === 'walk' ? (
-            <WalkStep leg={leg} />
+            <WalkLegDetails leg={leg} />
           ) : (
-            <RideStep leg={leg} onOpenBusLeg={onOpenBusLeg} />
+            <RideLegDetails leg={leg} onOpenBusLeg={onOpenBusLeg} />
           )}
         </TimelineRow>
       ))}

@@ -62,6 +62,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
     return (
       <ItineraryList
         itineraries={outcome.result.itineraries}
+        departureMs={outcome.departureMs}
         isNextMorning={outcome.result.isNextMorning}
         isLocationApproximate={outcome.isLocationApproximate}
         onPlanAgain={planAgain}
@@ -88,7 +89,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
         onSwap={() => navigation.setParams({ origin: destination, destination: origin })}
       />
       {renderResult()}
-      <SavedTripList onOpen={openTrip} />
+      <SavedTripList onOpen={openTrip} onLastDeleted={() => setFormFocusRequest({})} />
     </ScrollScreen>
   );
 }

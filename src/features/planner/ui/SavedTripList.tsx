@@ -8,11 +8,13 @@ import { Banner } from '../../../shared/ui/Banner';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
 import { SavedTripCard } from './SavedTripCard';
 
-export function SavedTripList({
-  onOpen,
-}: {
+interface SavedTripListProps {
   onOpen: (trip: SavedTrip) => void;
-}): ReactElement | null {
+  /** The list is then hidden, so the screen must move focus elsewhere. */
+  onLastDeleted: () => void;
+}
+
+export function SavedTripList({ onOpen, onLastDeleted }: SavedTripListProps): ReactElement | null {
   const announceAfterFocus = useAnnounceAfterFocus();
   const {
     records: trips,
@@ -28,6 +30,7 @@ export function SavedTripList({
   async function deleteTrip(trip: SavedTrip): Promise<void> {
     if (!(await deleteRecord(trip.id))) return;
     setDeletedTrip(trip);
+    if (trips.length === 1) onLastDeleted();
     announceAfterFocus(t('common.deletedItem', { name: trip.name }));
   }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSpokenName } from '../../../entities/stop/model/spokenName';
 import { SIZES, SPACING } from '../../../shared/config/theme';
@@ -24,7 +24,7 @@ function getEndpointName(endpoint: TripEndpoint | null): string {
 interface EndpointFieldProps {
   field: TripField;
   endpoint: TripEndpoint | null;
-  ref?: Ref<View>;
+  ref?: RefObject<View | null>;
   onPickPlace: (field: TripField) => void;
 }
 

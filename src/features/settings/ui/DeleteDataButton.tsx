@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useArrivalStore } from '../../../entities/arrival/store/arrivalStore';
 import { useFavouriteStore } from '../../../entities/favourite/store/favouriteStore';
@@ -11,6 +12,7 @@ import { useDialog } from '../../../shared/ui/useDialog';
 
 /** Deletes everything that the rider made. The public stop data stays, so the app works offline. */
 export function DeleteDataButton(): ReactElement {
+  const tabNavigation = useNavigation().getParent();
   const showNotice = useNoticeStore((state) => state.showNotice);
   const clearFavourites = useFavouriteStore((state) => state.clearRecords);
   const clearTrips = useTripStore((state) => state.clearRecords);
@@ -18,10 +20,20 @@ export function DeleteDataButton(): ReactElement {
   const resetSettings = useSettingsStore((state) => state.resetSettings);
   const { isDialogOpen, openDialog, closeDialog, triggerRef } = useDialog();
 
+  /** The other tabs may still show a search, a stop or a trip. */
+  function resetOtherTabs(): void {
+    tabNavigation?.dispatch(({ routes, index }) =>
+      CommonActions.reset({
+        routes: routes.slice(index, index + 1).map(({ key, name }) => ({ key, name })),
+      }),
+    );
+  }
+
   async function deleteAllData(): Promise<void> {
+    resetOtherTabs();
     clearArrivals();
-    const results = await Promise.all([clearFavourites(), clearTrips(), resetSettings()]);
-    if (results.every(Boolean)) showNotice({ text: t('settings.deleteAll.done'), tone: 'success' });
+    const isDeleted = (await clearFavourites()) && (await clearTrips()) && (await resetSettings());
+    if (isDeleted) showNotice({ text: t('settings.deleteAll.done'), tone: 'success' });
   }
 
   return (

@@ -33,6 +33,11 @@ export const planner = {
     title: 'No stop near your destination',
     message: 'There is no bus stop or MRT station within 400 metres.',
   },
+  outdated: {
+    title: 'These plans are from earlier',
+    message: 'Your location, or what is running, may have changed.',
+    action: 'Update',
+  },
   morning: {
     title: 'These plans are for the morning',
     message: 'Nothing runs for this trip now. They start at 7 am.',

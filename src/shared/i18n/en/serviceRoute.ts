@@ -8,7 +8,8 @@ export const serviceRoute = {
   eveningTime: '{{time}} pm',
   title: 'Bus {{service}}',
   unknown: 'Route not available',
-  unknownMessage: 'This bus is not in your stop data yet. You can refresh the data in Settings.',
+  unknownMessage:
+    'Your stop data does not have this bus at this stop. You can refresh it in Settings.',
   spoken: {
     stop: '{{stop}}, {{position}} of {{total}}',
     yourStop: '{{stop}}, your stop, {{position}} of {{total}}',

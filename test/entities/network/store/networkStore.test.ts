@@ -88,6 +88,14 @@ it.each([
   expect(countFirstPageRequests()).toBe(expectedCount);
 });
 
+it('retries a page whose connection dropped', async () => {
+  lta.getOverride = jest.fn().mockImplementationOnce(() => {
+    throw new Error('Connection reset');
+  });
+
+  expect(getDataState(await syncNetwork())).toBe('ready');
+});
+
 it('stops at the page cap when the pages never end', async () => {
   lta.getOverride = () => ({ status: 200, data: { value: SNAPSHOT.stopRows.slice(0, 1) } });
 

@@ -59,3 +59,12 @@ it('downloads when a rate limit ends', async () => {
 
   expect(screen.getByText(DOWNLOADED_DATA_TEXT)).toBeOnTheScreen();
 });
+
+it('tells the rider when a download cannot be stored', async () => {
+  const device = createDeviceWithServer({ syncedAtMs: 0 });
+  device.fileStorage.isFull = true;
+
+  await launchApp(device);
+
+  expect(screen.getByText(/^The stop data could not be saved/)).toBeOnTheScreen();
+});

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp } from '../../../support/appHarness';
+import { launchApp, setOnline } from '../../../support/appHarness';
 import { getLabels, pressControl, submitQuery } from '../../../support/riderActions';
 
 async function openRoute(stopCode, rowLabel) {
@@ -53,4 +53,20 @@ it('opens a stop', async () => {
   await pressControl(/^Opposite Bugis Station/);
 
   expect(screen.getByRole('heading', { name: 'Opposite Bugis Station' })).toBeOnTheScreen();
+});
+
+it('stays on screen when the network is lost', async () => {
+  const device = await openRoute('01012', /^Bus 12,/);
+
+  await setOnline(device, false);
+
+  expect(getStopNames()).toHaveLength(4);
+});
+
+it('returns focus to the service’s row after Back', async () => {
+  const { screenReader } = await openRoute('01012', /^Bus 12,/);
+
+  await pressControl('Back');
+
+  expect(screenReader.focusedLabels.at(-1)).toMatch(/^Bus 12,/);
 });

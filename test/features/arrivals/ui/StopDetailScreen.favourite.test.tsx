@@ -54,6 +54,17 @@ describe('the favourite toggle', () => {
     expect(screen.getByText(/^You have 50 favourites/)).toBeOnTheScreen();
   });
 
+  it('withdraws the failure message once a write succeeds', async () => {
+    const { keyValueStorage } = await openStop({});
+    keyValueStorage.isFull = true;
+    await pressControl('Save to favourites');
+    keyValueStorage.isFull = false;
+
+    await pressControl('Save to favourites');
+
+    expect(screen.queryByText(/^That change was not saved/)).toBeNull();
+  });
+
   it('reports a failed write and stays off', async () => {
     const { keyValueStorage } = await openStop({});
     keyValueStorage.isFull = true;

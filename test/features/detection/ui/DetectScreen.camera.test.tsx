@@ -27,6 +27,16 @@ describe('permission', () => {
     expect(queryCamera()).toHaveProp('isActive', true);
   });
 
+  it('stays denied when Android reports a first refusal as undetermined', async () => {
+    await openDetect({ permission: 'undetermined', requestPermission: async () => 'denied' });
+    await pressControl('Allow camera');
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(screen.getByText('Camera is off')).toBeOnTheScreen();
+  });
+
   it('offers the system settings when denied', async () => {
     const { system } = await openDetect({ permission: 'denied' });
 

@@ -31,13 +31,13 @@ describe('a card', () => {
     expect(getLabels(/^Bus /)).toEqual(['Bus 12, arriving in 7 minutes.']);
   });
 
-  it('gives the soonest services when none is pinned', async () => {
+  it('gives the soonest services, in natural order, when none is pinned', async () => {
     await openFavourites([createFavourite('01012')]);
 
     expect(getLabels(/^Bus /).map((label) => label.split(',')[0])).toEqual([
-      'Bus 190',
-      'Bus 12',
       'Bus 2',
+      'Bus 12',
+      'Bus 190',
     ]);
   });
 

@@ -48,6 +48,14 @@ describe('the list', () => {
     expect(getNearestStopLabel()).toMatch(/^Pasir Ris Interchange/);
   });
 
+  it('stays on screen under a system alert', async () => {
+    await launchApp();
+
+    await setAppState('inactive');
+
+    expect(getNearestStopLabel()).toMatch(/^Hotel Grand Pacific/);
+  });
+
   it('does not reorder while the rider opens a stop and comes back', async () => {
     const { location } = await launchApp();
     location.getCurrentFix = async () => AT_PASIR_RIS;
@@ -67,6 +75,16 @@ describe('location', () => {
     });
 
     await setAppState('background');
+    await setAppState('active');
+
+    expect(location.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is requested again when a one-time permission has expired', async () => {
+    const { location } = await launchApp();
+
+    await setAppState('background');
+    location.permission = 'undetermined';
     await setAppState('active');
 
     expect(location.requestPermission).toHaveBeenCalledTimes(1);

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createFavourite, createSavedTrip } from '../../../fakes/storedRecords';
-import {
-  createDevice,
-  launchApp,
-  restartApp,
-  setAppState,
-  setOnline,
-} from '../../../support/appHarness';
+import { generateSnapshot } from '../../../../dev/lta/generator/generateSnapshot';
+import { createFavourite } from '../../../fakes/storedRecords';
+import { createDevice, launchApp, setAppState, setOnline } from '../../../support/appHarness';
 import {
   getButton,
   getLabels,
@@ -14,7 +9,6 @@ import {
   pickStop,
   planTrip,
   pressControl,
-  saveName,
   showSigns,
   typeQuery,
 } from '../../../support/riderActions';
@@ -117,6 +111,31 @@ describe('a plan', () => {
     expect(getLabels(/^About /)).toEqual(summaries);
   });
 
+  it('is marked when it is over half an hour old', async () => {
+    const { screenReader } = await openPlan();
+    await pickStop('To', '77009');
+
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + 31 * 60_000);
+    await setAppState('active');
+
+    expect(screenReader.announcements.at(-1)).toMatch(/^These plans are from earlier/);
+  });
+
+  it('is not replaced when a background sync finishes', async () => {
+    const device = createDevice({ syncedAtMs: 0 });
+    device.connectivity.setOnline(false);
+    device.lta.snapshot = generateSnapshot();
+    await launchApp(device);
+    await planTrip('01012', '77009');
+    const summaries = getLabels(/^About /);
+
+    await setOnline(device, true);
+
+    expect(await device.fileStorage.listFiles()).toEqual(['network-2.json']);
+    expect(getLabels(/^About /)).toEqual(summaries);
+  });
+
   it('appears once location is allowed in the system settings', async () => {
     const { location } = await openPlan();
     location.permission = 'denied';
@@ -138,60 +157,5 @@ describe('a plan', () => {
     await planTrip('01012', destinationStopCode);
 
     expect(screenReader.announcements.at(-1)).toMatch(expectedMessage);
-  });
-});
-
-describe('a saved trip', () => {
-  const trips = [createSavedTrip('Beach')];
-
-  it('from the current location is labelled by its nearest stop, and survives a restart', async () => {
-    const device = await openPlan();
-    await pickStop('To', '77009');
-    await pressControl('Save trip');
-    await saveName(' Beach ');
-
-    await restartApp(device);
-    await openTab('Plan');
-
-    expect(
-      getButton('Beach. Near Hotel Grand Pacific to Pasir Ris Interchange.'),
-    ).toBeOnTheScreen();
-  });
-
-  it('is planned when opened', async () => {
-    await openPlan({ trips });
-
-    await pressControl(/^Beach\./);
-
-    expect(getButton(/bus 12, direct/)).toBeOnTheScreen();
-  });
-
-  it('can be renamed', async () => {
-    await openPlan({ trips });
-
-    await pressControl('Rename Beach');
-    await saveName('Park');
-
-    expect(getButton(/^Park\./)).toBeOnTheScreen();
-  });
-
-  it('can be deleted', async () => {
-    await openPlan({ trips });
-
-    await pressControl('Delete Beach');
-    await pressControl('Delete');
-
-    expect(screen.queryByText('Beach')).toBeNull();
-  });
-
-  it('is refused with a message at 50 trips', async () => {
-    await openPlan({
-      trips: Array.from({ length: 50 }, (_, index) => createSavedTrip(`Trip ${index}`)),
-    });
-    await pickStop('To', '77009');
-
-    await pressControl('Save trip');
-
-    expect(screen.getByText(/^You have 50 saved trips/)).toBeOnTheScreen();
   });
 });

@@ -8,7 +8,13 @@ import {
   restartApp,
   setOnline,
 } from '../../../support/appHarness';
-import { getButton, openTab, pressControl, submitQuery } from '../../../support/riderActions';
+import {
+  getButton,
+  openTab,
+  planTrip,
+  pressControl,
+  submitQuery,
+} from '../../../support/riderActions';
 
 async function openSettings(settings = {}) {
   const device = await launchApp(createDevice({ settings }));
@@ -117,6 +123,25 @@ describe('"Delete all my data"', () => {
     expect(getButton(/^Hotel Grand Pacific/)).toBeOnTheScreen();
   });
 
+  it('clears the trip that Plan was showing', async () => {
+    await launchApp();
+    await planTrip('01012', '77009');
+    await openTab('Settings');
+
+    await deleteAllData();
+    await openTab('Plan');
+
+    expect(getButton('Choose destination')).toBeOnTheScreen();
+  });
+
+  it('is confirmed', async () => {
+    await openSettings();
+
+    await deleteAllData();
+
+    expect(screen.getByText(/^Your favourites and trips are deleted/)).toBeOnTheScreen();
+  });
+
   it('removes cached arrivals', async () => {
     const device = await launchApp();
     await submitQuery('01012');
@@ -125,6 +150,7 @@ describe('"Delete all my data"', () => {
 
     await deleteAllData();
     await openTab('Nearby');
+    await submitQuery('01012');
 
     expect(screen.getByText('Offline — arrivals unavailable')).toBeOnTheScreen();
   });

@@ -73,12 +73,12 @@ function RideStopList({ leg }: { leg: RideLeg }): ReactElement {
   );
 }
 
-interface RideStepProps {
+interface RideLegDetailsProps {
   leg: RideLeg;
   onOpenBusLeg: (leg: BusLeg) => void;
 }
 
-export function RideStep({ leg, onOpenBusLeg }: RideStepProps): ReactElement {
+export function RideLegDetails({ leg, onOpenBusLeg }: RideLegDetailsProps): ReactElement {
   return (
     <>
       {leg.mode === 'bus' ? (
