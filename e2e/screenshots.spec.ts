@@ -24,7 +24,7 @@ for (const [displayName, display] of Object.entries(DISPLAYS)) {
         await openState(app);
         await writeScreenshot(stateName);
 
-        // Most of a screen is below the fold at this size.
+        // Most of a screen needs scrolling at this size.
         if (displayName === 'extra-large') {
           await page.mouse.move(160, 300);
           await page.mouse.wheel(0, 480);

@@ -16,6 +16,11 @@ export const arrivalStates: ScreenStates = {
   'stop-saved': (app) => openLoadedStop(app, '01012'),
   'stop-52-services': (app) => openLoadedStop(app, '03129'),
   'stop-interchange': (app) => openLoadedStop(app, '84009'),
+  'stop-just-saved': async (app) => {
+    await openLoadedStop(app, '01013');
+    await app.press('Save to favourites');
+    await app.expectText('Pin your buses');
+  },
   'stop-loading': async (app) => {
     await openStop(app, '01012', { ltaFault: 'timeout' });
     await app.expectLabel('Loading arrivals');

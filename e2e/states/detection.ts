@@ -26,13 +26,23 @@ export const detectionStates: ScreenStates = {
   'detect-your-bus': (app) => playSceneAtStop(app, 'yourBus', 'Bus 12 — your bus'),
   'detect-wrong-bus': (app) => playSceneAtStop(app, 'wrongBus', 'does not stop here'),
   'detect-other-bus': (app) => playSceneAtStop(app, 'typedSign', 'Bus 61 M'),
+  'detect-widest-number': async (app) => {
+    await openDetect(app, { cameraPermission: 'granted' }, 'Looking for any bus');
+    await app.useDevControls(() =>
+      app.page.getByRole('textbox', { name: 'Typed sign' }).fill('225W'),
+    );
+    await app.expectLabel('Bus 225 W');
+  },
   'detect-paused-with-old-result': async (app) => {
     await playSceneAtStop(app, 'wrongBus', 'does not stop here');
     await app.press('Pause');
     await app.expectText('seconds ago');
   },
   'detect-change-targets': async (app) => {
-    await playSceneAtStop(app, 'emptyRoad', /^Scanning/);
+    await app.launch();
+    await app.submitStopCode('03129');
+    await app.press('Detect this bus');
+    await app.press('Allow camera');
     await app.press('Change which bus to look for');
   },
 };

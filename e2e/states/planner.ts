@@ -42,6 +42,11 @@ export const plannerStates: ScreenStates = {
     await planToClementi(app);
     await app.press('Save trip');
   },
+  'plan-outdated': async (app) => {
+    await planToClementi(app);
+    await app.page.clock.fastForward('31:00');
+    await app.expectText('These plans are from earlier');
+  },
   'plan-morning': async (app) => {
     await openPlan(app, { time: '03:00', hasRoutes: false });
     await app.pickPlace('From', 'tuas link', /^Tuas Link MRT/);

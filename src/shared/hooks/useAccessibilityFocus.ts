@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 
 /** A screen reader ignores a focus request for a view that is still being presented. */
-export const FOCUS_DELAY_MS = 350;
+export const FOCUS_DELAY_MS = 300;
 
 /** Any truthy value asks for focus. A new object asks for it again. */
 export type FocusRequest = boolean | object | null;

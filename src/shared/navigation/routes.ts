@@ -25,8 +25,8 @@ export type StackParamList = {
   PlacePicker: { field: TripField };
   Settings: undefined;
   About: undefined;
-  /** `targetServiceNo` is the bus of a planned leg. It stands in for the stop's pinned services. */
-  StopDetail: { stopCode: string; targetServiceNo?: string };
+  /** `plannedBus` is the bus of a plan's leg. It replaces the stop's pinned services. */
+  StopDetail: { stopCode: string; plannedBus?: { serviceNo: string; direction: 1 | 2 } };
   /** `direction` is null for a service that the downloaded routes do not have at this stop. */
   ServiceRoute: { serviceNo: string; direction: 1 | 2 | null; stopCode: string };
 };

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import type { AnnouncementKind } from './announcement';
 import { useAnnouncer } from './AnnouncerContext';
@@ -20,10 +20,20 @@ export function useAnnouncement(
   const announcer = useAnnouncer();
   const isScreenActive = useIsScreenActive();
   const topic = useId();
+  const isAnnouncedRef = useRef(false);
+
+  useEffect(() => {
+    isAnnouncedRef.current = false;
+  }, [revision, text]);
 
   useEffect(() => {
     if (!isScreenActive || text === null) return;
-    const timer = setTimeout(() => announcer.announce(text, { kind, topic }), debounceMs);
+    // Returning to a screen repeats its guidance, but not a status that has not changed.
+    if (kind === 'status' && isAnnouncedRef.current) return;
+    const timer = setTimeout(() => {
+      isAnnouncedRef.current = true;
+      announcer.announce(text, { kind, topic });
+    }, debounceMs);
     return () => clearTimeout(timer);
   }, [announcer, debounceMs, isScreenActive, kind, revision, text, topic]);
 

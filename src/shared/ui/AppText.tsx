@@ -10,12 +10,18 @@ interface AppTextProps extends TextProps {
   maxScale?: number;
 }
 
+/** Many stop names join two places with a slash, as in "GlobalFoundries/Aft BKE". */
+function allowBreakAfterSlash(text: string): string {
+  return text.replaceAll('/', '/\u200B');
+}
+
 /** The one text component. It applies the typeface, the theme and the text size setting. */
 export function AppText({
   variant = 'body',
   color = 'text',
   maxScale,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, textScale } = useTheme();
@@ -35,6 +41,8 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? allowBreakAfterSlash(children) : children}
+    </Text>
   );
 }

@@ -14,8 +14,7 @@ export interface Action {
   onPress: () => void;
 }
 
-interface ButtonProps
-  extends Action, Omit<TouchableProps, 'spokenLabel' | 'children' | 'disabled'> {
+interface ButtonProps extends Action, Omit<TouchableProps, 'spokenLabel' | 'children'> {
   /** Defaults to `label`. */
   spokenLabel?: string;
   icon?: IconName;
@@ -32,10 +31,10 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const { colors, isStacked } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const { background, border, content } = BUTTON_COLORS[variant];
-  // With large text, a main button's icon gives its width to the label.
-  const isIconVisible = isCompact || !isStacked;
+  // With very large text, a main button's icon gives its width to the label.
+  const isIconVisible = isCompact || !isNarrow;
 
   return (
     <Touchable

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { t } from '../i18n/translate';
 import { Button } from './Button';
 import { Dialog, type DialogProps } from './Dialog';
+
+/** The confirm button can appear under the finger, where a second tap would press it unseen. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface DeleteDialogProps extends DialogProps {
   confirmLabel?: string;
@@ -13,6 +16,13 @@ export function DeleteDialog({
   onConfirm,
   ...dialogProps
 }: DeleteDialogProps): ReactElement {
+  const [isConfirmEnabled, setIsConfirmEnabled] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsConfirmEnabled(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   function confirmDeletion(): void {
     dialogProps.onClose();
     onConfirm();
@@ -24,6 +34,7 @@ export function DeleteDialog({
         label={confirmLabel}
         icon="trash-outline"
         variant="danger"
+        disabled={!isConfirmEnabled}
         onPress={confirmDeletion}
       />
       <Button label={t('common.cancel')} variant="secondary" onPress={dialogProps.onClose} />

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../config/theme';
 import { useAccessibilityFocus } from '../hooks/useAccessibilityFocus';
@@ -18,14 +18,21 @@ export interface DialogProps {
   onClose: () => void;
 }
 
+interface DialogContentProps extends DialogProps {
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
 /** A themed modal that holds screen reader focus. Mount it only while it is open. */
 export function Dialog({
   title,
   spokenTitle = title,
   message,
   onClose,
+  footer,
   children,
-}: DialogProps & { children: ReactNode }): ReactElement {
+}: DialogContentProps): ReactElement {
   const { colors, isStacked } = useTheme();
   const insets = useSafeAreaInsets();
   const titleRef = useAccessibilityFocus(true);
@@ -38,25 +45,30 @@ export function Dialog({
         onAccessibilityEscape={onClose}
         style={[layout.fill, { backgroundColor: colors.scrim }]}
       >
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
-          contentContainerStyle={styles.content}
-        >
+        <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
           <Card accentColor="outline" style={styles.card}>
-            <SpokenGroup ref={titleRef} role="heading" spokenLabel={spokenTitle}>
-              <AppText variant={isStacked ? 'heading' : 'subtitle'}>{title}</AppText>
-            </SpokenGroup>
-            {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-            {children}
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.scrollView}
+              contentContainerStyle={layout.stack}
+            >
+              <SpokenGroup ref={titleRef} role="heading" spokenLabel={spokenTitle}>
+                <AppText variant={isStacked ? 'heading' : 'subtitle'}>{title}</AppText>
+              </SpokenGroup>
+              {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+              {children}
+            </ScrollView>
+            {footer}
           </Card>
-        </ScrollView>
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.card },
-  card: { width: '100%', maxWidth: 360 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.card },
+  card: { flexShrink: 1, width: '100%', maxWidth: 360 },
+  scrollView: { flexGrow: 0 },
 });

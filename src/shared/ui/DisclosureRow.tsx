@@ -4,13 +4,13 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { useTheme } from './ThemeProvider';
 
-/** Content that opens another screen. With large text the chevron gives its width to the words. */
+/** Content that opens another screen. With very large text the chevron gives its width to the words. */
 export function DisclosureRow({ children }: { children: ReactNode }): ReactElement {
-  const { isStacked } = useTheme();
+  const { isNarrow } = useTheme();
   return (
     <View style={layout.tightRow}>
       <View style={layout.fill}>{children}</View>
-      {!isStacked && <Icon name="chevron-forward" />}
+      {!isNarrow && <Icon name="chevron-forward" />}
     </View>
   );
 }

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { SPACING, TYPOGRAPHY } from '../config/theme';
+import { SPACING } from '../config/theme';
 import { AppText } from './AppText';
 import { SpokenGroup } from './SpokenGroup';
+import { estimateTextWidth } from './textWidth';
 import { useTitleFocus } from './useTitleFocus';
-
-/** The mean width of a letter in the typeface's widest words, as a share of the font size. */
-const LETTER_WIDTH_RATIO = 0.62;
 
 export interface ScreenTitleProps {
   title: string;
@@ -26,8 +24,9 @@ export function ScreenTitle({
 }: ScreenTitleProps): ReactElement {
   const titleRef = useTitleFocus(takesFocus);
   const lineWidth = useWindowDimensions().width - 2 * SPACING.screen;
-  const longestWordLength = Math.max(...title.split(/[\s/-]/).map((word) => word.length));
-  const longestWordWidth = longestWordLength * LETTER_WIDTH_RATIO * TYPOGRAPHY[variant].fontSize;
+  const longestWordWidth = Math.max(
+    ...title.split(/\s|(?<=[/-])/).map((word) => estimateTextWidth(word, variant)),
+  );
 
   return (
     <SpokenGroup ref={titleRef} role="heading" spokenLabel={spokenTitle}>

@@ -11,6 +11,7 @@ import { createRequiredContext } from '../utils/requiredContext';
 
 const MAX_INLINE_SCALE = 1.15;
 const MIN_INLINE_WIDTH = 360;
+const MIN_UNSCALED_WIDTH = 300;
 
 export interface Theme {
   themeName: ThemeName;
@@ -19,6 +20,8 @@ export interface Theme {
   textScale: number;
   /** Whether text is too large for the screen to fit side by side, so that rows must stack. */
   isStacked: boolean;
+  /** Whether a line holds so few words that a label and its icon no longer fit together. */
+  isNarrow: boolean;
 }
 
 const [ThemeContext, useTheme] = createRequiredContext<Theme>('ThemeContext');
@@ -35,10 +38,11 @@ export function ThemeProvider({ themeName, textSize, children }: ThemeProviderPr
   const { width, fontScale } = useWindowDimensions();
   const textScale = TEXT_SCALES[textSize];
   const isStacked = textScale * fontScale > MAX_INLINE_SCALE || width < MIN_INLINE_WIDTH;
+  const isNarrow = width / (textScale * fontScale) < MIN_UNSCALED_WIDTH;
 
   const theme = useMemo(
-    () => ({ themeName, colors: PALETTES[themeName], textScale, isStacked }),
-    [isStacked, textScale, themeName],
+    () => ({ themeName, colors: PALETTES[themeName], textScale, isStacked, isNarrow }),
+    [isNarrow, isStacked, textScale, themeName],
   );
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;

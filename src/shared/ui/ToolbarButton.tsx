@@ -10,9 +10,9 @@ interface ToolbarButtonProps extends Omit<TouchableProps, 'children' | 'disabled
   icon: IconName;
 }
 
-/** A secondary button that shares a row. With large text it shows only its icon. */
+/** A secondary button that shares a row. With very large text it shows only its icon. */
 export function ToolbarButton({ label, ...buttonProps }: ToolbarButtonProps): ReactElement {
-  const { isStacked } = useTheme();
-  if (isStacked) return <IconButton {...buttonProps} />;
+  const { isNarrow } = useTheme();
+  if (isNarrow) return <IconButton {...buttonProps} />;
   return <Button label={label} variant="secondary" isCompact {...buttonProps} />;
 }

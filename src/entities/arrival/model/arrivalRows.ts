@@ -15,8 +15,9 @@ const MAX_STALE_OVERDUE_MS = 60_000;
 export interface ExpectedBus extends Estimate {
   /** 0 means "Arriving". */
   minutes: number;
-  /** Set when the bus ends somewhere other than its row's destination. Its name may be unknown. */
-  otherDestination: { name: string | null } | null;
+  destinationName: string | null;
+  /** Whether the bus ends somewhere other than its row's destination. */
+  endsElsewhere: boolean;
 }
 
 /** One service in one direction at a stop. */
@@ -67,12 +68,13 @@ function createExpectedBus(
   rowDestination: Destination | null,
   { network, nowMs }: ArrivalRowsInput,
 ): ExpectedBus {
-  const name = findDestinationName(network, estimate);
-  const endsElsewhere = rowDestination && estimate.destinationCode && name !== rowDestination.name;
+  const destinationName = findDestinationName(network, estimate);
+  const canCompare = rowDestination !== null && estimate.destinationCode !== null;
   return {
     ...estimate,
     minutes: Math.max(0, Math.round((estimate.arrivalMs - nowMs) / millisecondsInMinute)),
-    otherDestination: endsElsewhere ? { name } : null,
+    destinationName,
+    endsElsewhere: canCompare && destinationName !== rowDestination.name,
   };
 }
 

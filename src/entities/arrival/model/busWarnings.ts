@@ -6,16 +6,17 @@ const EACH_BUS = t('arrivals.eachBus');
 
 type NameFormatter = (stopName: string) => string;
 
-function getWarnings(expectedBus: ExpectedBus, bus: string, formatName: NameFormatter): string[] {
-  const { otherDestination, isSecondVisit } = expectedBus;
-  const warnings: string[] = [];
-  if (otherDestination?.name) {
-    warnings.push(t('arrivals.otherDestination', { bus, stop: formatName(otherDestination.name) }));
-  } else if (otherDestination) {
-    warnings.push(t('arrivals.unknownDestination', { bus }));
-  }
-  if (isSecondVisit) warnings.push(t('arrivals.secondVisit', { bus }));
-  return warnings;
+function getWarning(
+  expectedBus: ExpectedBus,
+  bus: string,
+  formatName: NameFormatter,
+): string | null {
+  const { destinationName, endsElsewhere, isSecondVisit } = expectedBus;
+  if (!endsElsewhere && !isSecondVisit) return null;
+  const warningKey = isSecondVisit ? 'secondVisit' : 'endsElsewhere';
+  return destinationName
+    ? t(`arrivals.${warningKey}.named`, { bus, stop: formatName(destinationName) })
+    : t(`arrivals.${warningKey}.unnamed`, { bus });
 }
 
 function hasSamePath(first: ExpectedBus, second: ExpectedBus): boolean {
@@ -30,11 +31,10 @@ export function listBusWarnings(
   formatName: NameFormatter = (stopName) => stopName,
 ): string[] {
   const [nextBus] = buses;
-  if (nextBus && buses.length > 1 && buses.every((bus) => hasSamePath(bus, nextBus))) {
-    return getWarnings(nextBus, EACH_BUS, formatName);
-  }
-  return BUS_POSITIONS.flatMap((position, busIndex) => {
+  const isUniform = nextBus && buses.length > 1 && buses.every((bus) => hasSamePath(bus, nextBus));
+  const subjects = isUniform ? [EACH_BUS] : BUS_POSITIONS;
+  return subjects.flatMap((subject, busIndex) => {
     const expectedBus = buses[busIndex];
-    return expectedBus ? getWarnings(expectedBus, position, formatName) : [];
+    return (expectedBus && getWarning(expectedBus, subject, formatName)) ?? [];
   });
 }

@@ -1,27 +1,40 @@
+import type { BusRoute } from '../../route/model/busRoute';
 import { includesService } from '../../route/model/serviceNumber';
 import type { ArrivalRow } from './arrivalRows';
 
 const SOONEST_ROW_COUNT = 3;
 
-export function sortPinnedFirst(
+/** The buses that the rider is waiting for: a stop's pinned services, or the bus of a plan. */
+export interface RiderServices {
+  serviceNumbers: readonly string[];
+  /** A plan names one direction. A pin covers both. */
+  direction?: BusRoute['direction'];
+}
+
+export function isRiderRow(row: ArrivalRow, { serviceNumbers, direction }: RiderServices): boolean {
+  const isSameDirection = direction === undefined || direction === row.route?.direction;
+  return isSameDirection && includesService(serviceNumbers, row.serviceNo);
+}
+
+export function sortRiderRowsFirst(
   rows: readonly ArrivalRow[],
-  pinnedServices: readonly string[],
+  riderServices: RiderServices,
 ): ArrivalRow[] {
-  const isPinned = (row: ArrivalRow): boolean => includesService(pinnedServices, row.serviceNo);
-  return [...rows.filter(isPinned), ...rows.filter((row) => !isPinned(row))];
+  const riderRows = rows.filter((row) => isRiderRow(row, riderServices));
+  return [...riderRows, ...rows.filter((row) => !riderRows.includes(row))];
 }
 
 function getNextArrivalMs(row: ArrivalRow): number {
   return row.buses[0]?.arrivalMs ?? Infinity;
 }
 
-/** The rows of the pinned services or, when there are none, the three rows that are due soonest. */
+/** The rider's rows or, when there are none, the three rows that are due soonest. */
 export function selectFeaturedRows(
   rows: readonly ArrivalRow[],
-  pinnedServices: readonly string[],
+  riderServices: RiderServices,
 ): ArrivalRow[] {
-  const pinnedRows = rows.filter((row) => includesService(pinnedServices, row.serviceNo));
-  if (pinnedRows.length > 0) return pinnedRows;
+  const riderRows = rows.filter((row) => isRiderRow(row, riderServices));
+  if (riderRows.length > 0) return riderRows;
   return rows
     .filter((row) => row.buses.length > 0)
     .sort((first, second) => getNextArrivalMs(first) - getNextArrivalMs(second))

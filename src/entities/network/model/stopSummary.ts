@@ -15,6 +15,8 @@ import {
   type BusNetwork,
 } from './busNetwork';
 
+const MAX_SPOKEN_SERVICE_COUNT = 12;
+
 /** What a list says about a stop. The next stop tells the two sides of a road apart. */
 export interface StopSummary {
   stop: BusStop;
@@ -43,10 +45,18 @@ export function summarizeStop(network: BusNetwork, stop: BusStop): StopSummary {
   };
 }
 
+function getSpokenServices(serviceNumbers: readonly string[]): string {
+  const count = serviceNumbers.length;
+  const spokenNumbers = serviceNumbers
+    .slice(0, MAX_SPOKEN_SERVICE_COUNT)
+    .map(getSpokenServiceNumber);
+  const phraseKey = count > MAX_SPOKEN_SERVICE_COUNT ? 'manyServices' : 'services';
+  return t(`search.spoken.${phraseKey}`, { count, services: formatList(spokenNumbers, 'and') });
+}
+
 export function getSpokenStopSummary(summary: StopSummary, distanceMetres?: number): string {
   const { stop, serviceNumbers, nextStop } = summary;
   const name = getSpokenName(stop.description);
-  const services = formatList(serviceNumbers.map(getSpokenServiceNumber), 'and');
   return joinSentences([
     distanceMetres === undefined
       ? name
@@ -55,6 +65,6 @@ export function getSpokenStopSummary(summary: StopSummary, distanceMetres?: numb
     nextStop
       ? t('search.nextStop', { stop: getSpokenName(nextStop.description) })
       : t('arrivals.noServices'),
-    services && t('search.spoken.services', { count: serviceNumbers.length, services }),
+    serviceNumbers.length > 0 && getSpokenServices(serviceNumbers),
   ]);
 }

@@ -16,6 +16,7 @@ const SEARCH_ONLY = false;
 
 /** Where a short form has several rows, speech uses the first whose rule holds. */
 const TABLE: readonly TableRow[] = [
+  ["a'space", 'Aerospace'],
   ['ably', 'Assembly', /_ of god/i],
   ['ac', 'Academy', /aviation _/i],
   ['acad', 'Academy'],

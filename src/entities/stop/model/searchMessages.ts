@@ -22,7 +22,7 @@ export interface NoResultMessage {
 
 /** Why a search found no stop, and what to try instead. */
 export function getNoResultMessage(result: StopSearchResult): NoResultMessage {
-  const cause = 'digits' in result ? result.status : 'noMatch';
+  const cause = 'digits' in result || result.status === 'busNumber' ? result.status : 'noMatch';
   const digits = 'digits' in result ? result.digits : '';
   const message = t(`search.${cause}.message`);
   const spokenTitle = t(`search.${cause}.title`, { digits: getSpokenDigits(digits) });

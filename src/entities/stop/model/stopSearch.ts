@@ -1,3 +1,4 @@
+import memoize from 'memoize';
 import { isStopCode, type BusStop } from './busStop';
 import { buildNameIndex, type NameIndex } from './nameIndex';
 import { isFillerWord, parseQueryWords } from './queryWords';
@@ -7,7 +8,7 @@ export type StopSearchResult =
   | { status: 'exactCode'; stop: BusStop }
   | { status: 'matches'; stops: BusStop[]; hasMore: boolean }
   | { status: 'unknownCode' | 'shortCode' | 'longCode'; digits: string }
-  | { status: 'noMatch' };
+  | { status: 'noMatch' | 'busNumber' };
 
 export interface StopSearch {
   searchStops: (query: string) => StopSearchResult;
@@ -15,8 +16,8 @@ export interface StopSearch {
 
 const MAX_RESULT_COUNT = 30;
 const STOP_CODE_LENGTH = 5;
-
-const searchesByStops = new WeakMap<readonly BusStop[], Promise<StopSearch>>();
+/** "Bus 190" would otherwise find Blk 190, which that bus may not serve. */
+const BUS_NUMBER_PATTERN = /^\s*(bus|service)\s*\d{1,3}\s*[a-z]?\W*$/i;
 
 /** A 5-digit word of `query`, or all its digits if it has only numbers and filler words. */
 function parseCodeDigits(query: string): string | null {
@@ -33,6 +34,7 @@ function searchStops(
   query: string,
 ): StopSearchResult {
   if (query.trim() === '') return { status: 'blank' };
+  if (BUS_NUMBER_PATTERN.test(query)) return { status: 'busNumber' };
 
   const digits = parseCodeDigits(query);
   if (digits !== null && isStopCode(digits)) {
@@ -61,8 +63,4 @@ async function buildStopSearch(stops: readonly BusStop[]): Promise<StopSearch> {
 }
 
 /** The search over `stops`, built once for each array. */
-export function loadStopSearch(stops: readonly BusStop[]): Promise<StopSearch> {
-  const stopSearch = searchesByStops.get(stops) ?? buildStopSearch(stops);
-  searchesByStops.set(stops, stopSearch);
-  return stopSearch;
-}
+export const loadStopSearch = memoize(buildStopSearch, { cache: new WeakMap() });

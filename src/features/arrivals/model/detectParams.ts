@@ -8,23 +8,23 @@ interface DetectParamsInput {
   stopCode: string;
   stop: BusStop | undefined;
   rows: readonly ArrivalRow[];
-  riderServices: readonly string[];
+  targetServiceNumbers: readonly string[];
 }
 
 export function getDetectParams({
   stopCode,
   stop,
   rows,
-  riderServices,
+  targetServiceNumbers,
 }: DetectParamsInput): DetectParams {
   // A pinned service may be newer than the downloaded routes and missing from the latest reply.
-  const serviceNumbers = new Set([...rows.map((row) => row.serviceNo), ...riderServices]);
+  const serviceNumbers = new Set([...rows.map((row) => row.serviceNo), ...targetServiceNumbers]);
   return {
     stopCode,
     stopName: getStopName(stopCode, stop).name,
     // Without the stop's routes the list may be partial. An empty one flags no bus as wrong.
     serviceNumbers: stop ? [...serviceNumbers].sort(compareServiceNumbers) : [],
-    targetServiceNumbers: riderServices,
+    targetServiceNumbers,
     twoWayServiceNumbers: rows.filter((row) => row.isTwoWay).map((row) => row.serviceNo),
   };
 }

@@ -9,6 +9,7 @@ import { ServiceLine } from '../../../entities/arrival/ui/ServiceLine';
 import type { Favourite } from '../../../entities/favourite/model/favourite';
 import { formatDestination } from '../../../entities/network/model/destination';
 import { SIZES, SPACING } from '../../../shared/config/theme';
+import { joinSentences } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
 import { AppText } from '../../../shared/ui/AppText';
 import { TouchableCard } from '../../../shared/ui/Card';
@@ -31,12 +32,16 @@ export function ArrivalCard({
 }: ArrivalCardProps): ReactElement {
   const { isStacked } = useTheme();
   const laterBuses = row.buses.slice(1);
+  const isStatusFullWidth = isStacked && laterBuses.length > 0;
 
   return (
     <View>
       <TouchableCard
         spokenLabel={getArrivalLabel(row)}
-        accessibilityHint={t('arrivals.spoken.routeHint')}
+        accessibilityHint={joinSentences([
+          isPlannedBus && t('arrivals.yourBus'),
+          t('arrivals.spoken.routeHint'),
+        ])}
         onPress={onPress}
         style={styles.card}
       >
@@ -51,10 +56,10 @@ export function ArrivalCard({
               {formatDestination(row.destination)}
             </AppText>
           )}
-          {isStacked && <RowStatus row={row} />}
+          {isStatusFullWidth && <RowStatus row={row} />}
         </ServiceLine>
         <View style={favourite && styles.besidePin}>
-          {!isStacked && <RowStatus row={row} />}
+          {!isStatusFullWidth && <RowStatus row={row} />}
           {laterBuses.length > 0 && (
             <AppText variant="secondary" color="textSecondary">
               {t('arrivals.then')}

@@ -35,7 +35,7 @@ export function RouteHeader({
   riderStopIndex,
   isOpening,
 }: RouteHeaderProps): ReactElement {
-  const { isStacked } = useTheme();
+  const { isNarrow } = useTheme();
   const nowMs = useCurrentTime(millisecondsInMinute);
   const riderStop = route.stops[riderStopIndex];
   const destination = getRouteDestination(network, route, riderStop?.stopCode ?? null);
@@ -55,10 +55,10 @@ export function RouteHeader({
       ref={titleRef}
       role="heading"
       spokenLabel={spokenLabel}
-      style={isStacked ? styles.stacked : layout.row}
+      style={isNarrow ? styles.narrow : layout.row}
     >
-      {!isStacked && <ServiceBadge serviceNo={route.serviceNo} />}
-      <View style={!isStacked && layout.fill}>
+      {!isNarrow && <ServiceBadge serviceNo={route.serviceNo} />}
+      <View style={!isNarrow && layout.fill}>
         <AppText variant="heading">{formatDestination(destination)}</AppText>
         <AppText variant="secondary" color="textSecondary">
           {hours}
@@ -69,5 +69,5 @@ export function RouteHeader({
 }
 
 const styles = StyleSheet.create({
-  stacked: { paddingVertical: SPACING.small },
+  narrow: { paddingVertical: SPACING.small },
 });

@@ -25,11 +25,11 @@ export function RouteTimeline({
   riderStopCode,
   onSelect,
 }: RouteTimelineProps): ReactElement {
-  const { isStacked } = useTheme();
+  const { isNarrow } = useTheme();
   const riderStopIndex = route.stops.findIndex(({ stopCode }) => stopCode === riderStopCode);
   const { getFocusRequest } = useFocusRequest(riderStopIndex);
-  // One earlier stop shows that the list also scrolls up. Large text has no room for it.
-  const firstVisibleIndex = isStacked ? riderStopIndex : riderStopIndex - 1;
+  // One earlier stop shows that the list also scrolls up. Very large text has no room for it.
+  const firstVisibleIndex = isNarrow ? riderStopIndex : riderStopIndex - 1;
 
   const header = (
     <RouteHeader
@@ -42,7 +42,7 @@ export function RouteTimeline({
 
   return (
     <>
-      {!isStacked && header}
+      {!isNarrow && header}
       <Card style={styles.card}>
         <FlashList
           data={route.stops}
@@ -50,7 +50,7 @@ export function RouteTimeline({
           keyExtractor={(_routeStop, stopIndex) => String(stopIndex)}
           initialScrollIndex={firstVisibleIndex > 0 ? firstVisibleIndex : undefined}
           contentContainerStyle={styles.content}
-          ListHeaderComponent={isStacked ? header : null}
+          ListHeaderComponent={isNarrow ? header : null}
           renderItem={({ index: stopIndex }) => (
             <RouteStopRow
               stop={getStopOnRoute(network, route, stopIndex)}

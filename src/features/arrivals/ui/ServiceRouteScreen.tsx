@@ -21,7 +21,7 @@ export function ServiceRouteScreen({
   route,
 }: StackScreenProps<'ServiceRoute'>): ReactElement {
   const { serviceNo, stopCode } = route.params;
-  const { isStacked } = useTheme();
+  const { isNarrow } = useTheme();
   const network = useNetworkStore((state) => state.network);
   const [direction, setDirection] = useState(route.params.direction);
 
@@ -51,8 +51,8 @@ export function ServiceRouteScreen({
     <Screen>
       <View style={styles.content}>
         <Toolbar>
-          {/* With large text the header scrolls away, so the number stays here. */}
-          {isStacked && (
+          {/* With very large text the header scrolls away, so the number stays here. */}
+          {isNarrow && (
             <View aria-hidden>
               <ServiceBadge serviceNo={currentRoute.serviceNo} />
             </View>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ArrivalRow } from '../../../entities/arrival/model/arrivalRows';
-import { sortPinnedFirst } from '../../../entities/arrival/model/rowSelection';
+import { isRiderRow, sortRiderRowsFirst } from '../../../entities/arrival/model/rowSelection';
 import { useArrivalPolling } from '../../../entities/arrival/store/useArrivalPolling';
 import { useStopArrivals } from '../../../entities/arrival/store/useStopArrivals';
 import { findFavourite } from '../../../entities/favourite/model/favourite';
@@ -16,6 +16,7 @@ import { EmptyState } from '../../../shared/ui/EmptyState';
 import { layout } from '../../../shared/ui/layout';
 import { Screen } from '../../../shared/ui/Screen';
 import { SkeletonCards } from '../../../shared/ui/SkeletonCards';
+import { StatusLine } from '../../../shared/ui/StatusLine';
 import { getDetectParams } from '../model/detectParams';
 import { ArrivalCard } from './ArrivalCard';
 import { StopHeader } from './StopHeader';
@@ -25,22 +26,30 @@ export function StopDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'StopDetail'>): ReactElement {
-  const { stopCode, targetServiceNo } = route.params;
+  const { stopCode, plannedBus } = route.params;
   const network = useNetworkStore((state) => state.network);
   const stop = network?.stopsByCode.get(stopCode);
   const favourite = useFavouriteStore((state) => findFavourite(state.records, stopCode));
   const stopArrivals = useStopArrivals(stopCode);
   const { rows, isLoading } = stopArrivals;
 
-  const riderServices = targetServiceNo ? [targetServiceNo] : (favourite?.pinnedServices ?? []);
+  const riderServices = plannedBus
+    ? { serviceNumbers: [plannedBus.serviceNo], direction: plannedBus.direction }
+    : { serviceNumbers: favourite?.pinnedServices ?? [] };
   // The order is fixed on opening, so that pinning a service does not move its row.
   const [leadingServices] = useState(riderServices);
+  const isPinHintVisible =
+    favourite && leadingServices.serviceNumbers.length === 0 && rows.length > 0;
 
   useArrivalPolling(stopCode);
   useSpokenArrivals(stopArrivals, riderServices);
 
   function openDetect(): void {
-    navigation.navigate('DetectTab', getDetectParams({ stopCode, stop, rows, riderServices }));
+    const targetServiceNumbers = riderServices.serviceNumbers;
+    navigation.navigate(
+      'DetectTab',
+      getDetectParams({ stopCode, stop, rows, targetServiceNumbers }),
+    );
   }
 
   function openRoute(row: ArrivalRow): void {
@@ -61,13 +70,13 @@ export function StopDetailScreen({
   return (
     <Screen>
       <CardList
-        data={isLoading ? [] : sortPinnedFirst(rows, leadingServices)}
+        data={isLoading ? [] : sortRiderRowsFirst(rows, leadingServices)}
         keyExtractor={(row) => row.key}
         renderItem={({ item: row }) => (
           <ArrivalCard
             row={row}
             favourite={favourite}
-            isPlannedBus={row.serviceNo === targetServiceNo}
+            isPlannedBus={plannedBus !== undefined && isRiderRow(row, riderServices)}
             onPress={() => openRoute(row)}
           />
         )}
@@ -81,6 +90,9 @@ export function StopDetailScreen({
             />
             {rows.length > 0 && (
               <Button label={t('arrivals.detect')} icon="scan" onPress={openDetect} />
+            )}
+            {isPinHintVisible && (
+              <StatusLine icon="bookmark-outline" title={t('arrivals.pinHint')} />
             )}
           </View>
         }

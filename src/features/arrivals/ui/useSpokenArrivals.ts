@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { getBriefArrivalLabel } from '../../../entities/arrival/model/arrivalLabel';
 import type { StopArrivals } from '../../../entities/arrival/model/arrivalReply';
-import { selectFeaturedRows } from '../../../entities/arrival/model/rowSelection';
+import {
+  selectFeaturedRows,
+  type RiderServices,
+} from '../../../entities/arrival/model/rowSelection';
 import type { StopArrivalsView } from '../../../entities/arrival/store/useStopArrivals';
 import { useSettingsStore } from '../../../entities/settings/store/settingsStore';
 import { useIsScreenActive } from '../../../shared/hooks/useIsScreenActive';
@@ -11,13 +14,15 @@ import { useAnnouncement } from '../../../shared/speech/useAnnouncement';
 
 interface ReplySummary {
   arrivals: StopArrivals | null;
+  labels: readonly string[];
+  /** The labels that changed most recently. */
   text: string;
 }
 
 /** Announces that arrivals have loaded or, with the setting on, speaks them whenever they change. */
 export function useSpokenArrivals(
   stopArrivals: StopArrivalsView,
-  riderServices: readonly string[],
+  riderServices: RiderServices,
 ): void {
   const { rows, arrivals, failure, staleMinutes } = stopArrivals;
   const isAutoSpeakEnabled = useSettingsStore((state) => state.settings.autoSpeakArrivals);
@@ -26,13 +31,13 @@ export function useSpokenArrivals(
 
   // The summary is taken once for each reply and visit. The countdown would speak far too often.
   const visibleArrivals = useIsScreenActive() ? arrivals : null;
-  const [summary, setSummary] = useState<ReplySummary>({ arrivals: null, text: '' });
+  const [summary, setSummary] = useState<ReplySummary>({ arrivals: null, labels: [], text: '' });
   if (summary.arrivals !== visibleArrivals) {
     const labels = selectFeaturedRows(rows, riderServices).map(getBriefArrivalLabel);
-    setSummary({
-      arrivals: visibleArrivals,
-      text: joinSentences(labels) || t('arrivals.noBusesDue'),
-    });
+    const previousLabels = summary.arrivals ? summary.labels : [];
+    const changes = joinSentences(labels.filter((label) => !previousLabels.includes(label)));
+    const text = labels.length === 0 ? t('arrivals.noBusesDue') : changes || summary.text;
+    setSummary({ arrivals: visibleArrivals, labels, text });
   }
 
   const text = isAutoSpeakEnabled ? summary.text : t('arrivals.spoken.loaded');

@@ -5,14 +5,24 @@ import { t } from '../../../shared/i18n/translate';
 import type { DetectParams } from '../../../shared/navigation/routes';
 import { findLookalikes } from '../model/lookalikes';
 
-export function formatGoal(targetServiceNumbers: readonly string[]): string {
+const MAX_LISTED_TARGET_COUNT = 3;
+
+function getFullGoal(targetServiceNumbers: readonly string[]): string {
   if (targetServiceNumbers.length === 0) return t('detection.lookingForAny');
   return t('detection.lookingFor', { services: formatList(targetServiceNumbers, 'or') });
 }
 
+/** Kept short, because the panel covers the camera. */
+export function formatGoal(targetServiceNumbers: readonly string[]): string {
+  const count = targetServiceNumbers.length;
+  return count > MAX_LISTED_TARGET_COUNT
+    ? t('detection.lookingForMany', { count })
+    : getFullGoal(targetServiceNumbers);
+}
+
 export function getSpokenGoal(stop: DetectParams | null): string {
-  if (!stop) return formatGoal([]);
-  const goal = formatGoal(stop.targetServiceNumbers.map(getSpokenServiceNumber));
+  if (!stop) return getFullGoal([]);
+  const goal = getFullGoal(stop.targetServiceNumbers.map(getSpokenServiceNumber));
   return t('detection.spoken.atStop', { goal, stop: getSpokenName(stop.stopName) });
 }
 

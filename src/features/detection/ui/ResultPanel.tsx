@@ -1,7 +1,7 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { RADII, SPACING, TYPOGRAPHY, type ColorName } from '../../../shared/config/theme';
+import { RADII, SPACING, type ColorName } from '../../../shared/config/theme';
 import { useCurrentTime } from '../../../shared/hooks/useCurrentTime';
 import { joinClauses } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
@@ -9,6 +9,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Icon, type IconName } from '../../../shared/ui/Icon';
 import { layout } from '../../../shared/ui/layout';
 import { SpokenGroup } from '../../../shared/ui/SpokenGroup';
+import { estimateTextWidth } from '../../../shared/ui/textWidth';
 import { useTheme } from '../../../shared/ui/ThemeProvider';
 import type { ServiceClassification } from '../model/detection';
 import {
@@ -20,9 +21,8 @@ import {
 /** After this time the bus may have left, so the panel loses its fill and shows its age. */
 const MAX_CURRENT_AGE_MS = 8_000;
 /** The width of the screen's and the panel's padding, and of the word "Bus". */
-const RESERVED_WIDTH = 146;
+const RESERVED_WIDTH = 150;
 const ICON_WIDTH = 58;
-const DIGIT_WIDTH = 0.64 * TYPOGRAPHY.detectionNumber.fontSize;
 
 const APPEARANCES: Record<ServiceClassification, { color: ColorName; icon: IconName }> = {
   target: { color: 'success', icon: 'checkmark-circle' },
@@ -30,16 +30,21 @@ const APPEARANCES: Record<ServiceClassification, { color: ColorName; icon: IconN
   other: { color: 'primary', icon: 'bus' },
 };
 
-export function ResultPanel({ result }: { result: SpokenResult }): ReactElement {
+interface ResultPanelProps {
+  result: SpokenResult;
+  isPaused: boolean;
+}
+
+export function ResultPanel({ result, isPaused }: ResultPanelProps): ReactElement {
   const { colors } = useTheme();
   const { serviceNo, classification, spokenAtMs } = result;
   const { color, icon } = APPEARANCES[classification];
   const ageMs = useCurrentTime(millisecondsInSecond) - spokenAtMs;
-  const age = ageMs > MAX_CURRENT_AGE_MS ? formatResultAge(ageMs) : null;
+  const age = isPaused || ageMs > MAX_CURRENT_AGE_MS ? formatResultAge(ageMs) : null;
   const contentColor = age ? color : 'onFill';
   // The number comes first: it displaces the icon, and shrinks only when it would not fit.
   const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
-  const numberWidth = serviceNo.length * DIGIT_WIDTH;
+  const numberWidth = estimateTextWidth(serviceNo, 'detectionNumber');
   const isIconVisible = numberWidth + ICON_WIDTH <= availableWidth;
 
   return (

@@ -63,7 +63,11 @@ export function Scanner({ stop, onTargetsChange }: ScannerProps): ReactElement {
           <GoalPanel stop={stop} isPaused={isPaused} onTargetsChange={onTargetsChange} />
         </ScrollView>
         <View style={styles.bottom}>
-          {lastResult ? <ResultPanel result={lastResult} /> : <CameraStatusPanel status={status} />}
+          {lastResult ? (
+            <ResultPanel result={lastResult} isPaused={isPaused} />
+          ) : (
+            <CameraStatusPanel status={status} />
+          )}
           <ScannerControls
             isPaused={isPaused}
             onToggle={toggleCamera}

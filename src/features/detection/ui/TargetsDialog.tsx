@@ -24,6 +24,7 @@ export function TargetsDialog({ stopServices, onDone }: TargetsDialogProps): Rea
       title={t('detection.targets.title')}
       message={t('detection.targets.message')}
       onClose={() => onDone(targets)}
+      footer={<Button label={t('common.done')} onPress={() => onDone(targets)} />}
     >
       <View style={layout.wrap}>
         {stopServices.serviceNumbers.map((serviceNo) => {
@@ -44,7 +45,6 @@ export function TargetsDialog({ stopServices, onDone }: TargetsDialogProps): Rea
           );
         })}
       </View>
-      <Button label={t('common.done')} onPress={() => onDone(targets)} />
     </Dialog>
   );
 }

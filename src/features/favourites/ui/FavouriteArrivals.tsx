@@ -50,7 +50,9 @@ export function FavouriteArrivals({
   const { rows, arrivals, isLoading, staleMinutes, failureMessage } = useStopArrivals(
     favourite.stopCode,
   );
-  const featuredRows = arrivals ? selectFeaturedRows(rows, favourite.pinnedServices) : [];
+  const featuredRows = arrivals
+    ? selectFeaturedRows(rows, { serviceNumbers: favourite.pinnedServices })
+    : [];
   // Natural order, so that a refresh does not swap two rows.
   const orderedRows = rows.filter((row) => featuredRows.includes(row));
   useArrivalPolling(favourite.stopCode, scheduleRequest);

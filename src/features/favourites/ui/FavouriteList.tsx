@@ -43,7 +43,14 @@ export function FavouriteList({ navigation, route }: StackScreenProps<'Favourite
     return () => cancelAnimationFrame(frameId);
   }, [route.params]);
 
-  useEffect(() => navigation.addListener('blur', () => navigation.replaceParams({})), [navigation]);
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        setIsEditing(false);
+        navigation.replaceParams({});
+      }),
+    [navigation],
+  );
 
   const header = (
     <ScreenHeader

@@ -1,5 +1,6 @@
 import type { BusNetwork } from '../../../entities/network/model/busNetwork';
 import type { BusStop } from '../../../entities/stop/model/busStop';
+import { getSpokenName } from '../../../entities/stop/model/spokenName';
 import { formatDistance, getSpokenDistance } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
 import type { Coordinates } from '../../../shared/utils/geo';
@@ -20,4 +21,11 @@ export function formatStopCount(count: number): string {
 
 export function getSpokenStopCount(count: number): string {
   return t('nearby.stopCount', { count, radius: getSpokenDistance(NEARBY_RADIUS_METRES) });
+}
+
+export function getSpokenNearestStop({ item, distanceMetres }: Neighbour<BusStop>): string {
+  return t('nearby.spoken.nearest', {
+    stop: getSpokenName(item.description),
+    distance: getSpokenDistance(distanceMetres),
+  });
 }

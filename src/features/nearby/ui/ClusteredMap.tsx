@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BusStop } from '../../../entities/stop/model/busStop';
 import { getSpokenName } from '../../../entities/stop/model/spokenName';
-import { SPACING } from '../../../shared/config/theme';
+import { RADII, SPACING } from '../../../shared/config/theme';
 import { formatCount } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
 import type { MapMarker, MapRegion } from '../../../shared/services/map';
@@ -61,7 +61,7 @@ export function ClusteredMap({ stops, riderLocation, onSelect }: ClusteredMapPro
   const markers = clusters.findPins(region).map(createMarker);
   if (riderLocation) {
     const accessibilityLabel = t('nearby.spoken.yourLocation');
-    markers.push({ id: 'rider', ...riderLocation, accessibilityLabel, content: <RiderPin /> });
+    markers.unshift({ id: 'rider', ...riderLocation, accessibilityLabel, content: <RiderPin /> });
   }
 
   return (
@@ -74,11 +74,13 @@ export function ClusteredMap({ stops, riderLocation, onSelect }: ClusteredMapPro
       />
       <View style={styles.zoomButtons}>
         <IconButton
+          style={styles.zoomButton}
           icon="add"
           spokenLabel={t('nearby.zoomIn')}
           onPress={() => setRegion(zoomRegion(region, BUTTON_ZOOM_FACTOR))}
         />
         <IconButton
+          style={styles.zoomButton}
           icon="remove"
           spokenLabel={t('nearby.zoomOut')}
           onPress={() => setRegion(zoomRegion(region, 1 / BUTTON_ZOOM_FACTOR))}
@@ -90,5 +92,7 @@ export function ClusteredMap({ stops, riderLocation, onSelect }: ClusteredMapPro
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, minHeight: 280, padding: 0, overflow: 'hidden' },
+  // Square, so that it is not taken for a round pin.
+  zoomButton: { borderRadius: RADII.badge },
   zoomButtons: { position: 'absolute', top: SPACING.gap, right: SPACING.gap, gap: SPACING.small },
 });

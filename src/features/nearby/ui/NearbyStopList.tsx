@@ -5,12 +5,13 @@ import { LocationFailureState } from '../../../entities/location/ui/LocationFail
 import type { BusNetwork } from '../../../entities/network/model/busNetwork';
 import { StopCard } from '../../../entities/network/ui/StopCard';
 import type { BusStop } from '../../../entities/stop/model/busStop';
+import { joinSentences } from '../../../shared/i18n/phrases';
 import { t } from '../../../shared/i18n/translate';
 import { useAnnouncement } from '../../../shared/speech/useAnnouncement';
 import { EmptyState } from '../../../shared/ui/EmptyState';
 import { SkeletonCards } from '../../../shared/ui/SkeletonCards';
 import type { Neighbour } from '../../../shared/utils/spatialIndex';
-import { getSpokenStopCount } from '../model/nearbyStops';
+import { getSpokenNearestStop, getSpokenStopCount } from '../model/nearbyStops';
 
 interface NearbyStopListProps {
   network: BusNetwork;
@@ -28,7 +29,8 @@ export function NearbyStopList({
   onUpdateLocation,
 }: NearbyStopListProps): ReactElement {
   const countMessage = getSpokenStopCount(nearbyStops.length);
-  useAnnouncement(nearbyStops.length > 0 ? countMessage : null);
+  const [nearest] = nearbyStops;
+  useAnnouncement(nearest ? joinSentences([countMessage, getSpokenNearestStop(nearest)]) : null);
 
   if (!locationResult) return <SkeletonCards label={t('location.locating')} />;
   if (locationResult.status !== 'located') {

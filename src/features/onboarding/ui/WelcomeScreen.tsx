@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDownloadFailure } from '../../../entities/network/ui/useDownloadFailure';
 import { useSettingsStore } from '../../../entities/settings/store/settingsStore';
 import { SPACING } from '../../../shared/config/theme';
 import { t } from '../../../shared/i18n/translate';
+import { Banner } from '../../../shared/ui/Banner';
 import { Button } from '../../../shared/ui/Button';
 import { InfoCard } from '../../../shared/ui/InfoCard';
 import { Logo } from '../../../shared/ui/Logo';
@@ -14,11 +16,13 @@ import { FirstDownloadStatus } from './FirstDownloadStatus';
 
 export function WelcomeScreen(): ReactElement {
   const { isStacked } = useTheme();
+  const downloadFailure = useDownloadFailure();
   const insets = useSafeAreaInsets();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
   const footer = (
     <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+      <FirstDownloadStatus />
       <Button
         label={t('onboarding.continue')}
         onPress={() => void updateSettings({ hasCompletedFirstLaunch: true })}
@@ -42,8 +46,8 @@ export function WelcomeScreen(): ReactElement {
         title={t('onboarding.location.title')}
         message={t('onboarding.location.message')}
       />
-      <View style={styles.download}>
-        <FirstDownloadStatus />
+      <View style={styles.failure}>
+        {downloadFailure && <Banner {...downloadFailure} announcementKind="guidance" />}
       </View>
     </ScrollScreen>
   );
@@ -51,6 +55,6 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.screen, paddingVertical: SPACING.gap },
-  download: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.gap },
-  footer: { padding: SPACING.screen, paddingTop: SPACING.tiny },
+  failure: { flexGrow: 1, justifyContent: 'flex-end' },
+  footer: { gap: SPACING.screen, padding: SPACING.screen, paddingTop: SPACING.small },
 });

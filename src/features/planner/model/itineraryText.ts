@@ -62,13 +62,13 @@ export function getSpokenWalk(leg: WalkLeg): string {
 
 export function getSpokenRide(leg: RideLeg): string {
   return joinSentences([
-    leg.waitMinutes > 0 &&
-      t('planner.spoken.wait', { duration: getSpokenMinutes(leg.waitMinutes) }),
     t('planner.spoken.ride', {
       ride: getSpokenRideName(leg),
       place: getSpokenName(leg.fromName),
       towards: getSpokenName(leg.towardsName),
     }),
+    leg.waitMinutes > 0 &&
+      t('planner.spoken.wait', { duration: getSpokenMinutes(leg.waitMinutes) }),
     t('planner.spoken.alight', {
       stops: t('planner.stops', { count: leg.stopNames.length }),
       place: getSpokenName(leg.toName),

@@ -1,4 +1,5 @@
 import type { RailLineId } from '../../../entities/rail/model/railLines';
+import type { BusRoute } from '../../../entities/route/model/busRoute';
 import type { Coordinates } from '../../../shared/utils/geo';
 
 export interface Place extends Coordinates {
@@ -40,7 +41,7 @@ export interface BusLeg extends BaseRideLeg {
   mode: 'bus';
   serviceOrLine: string;
   fromStopCode: string;
-  toStopCode: string;
+  direction: BusRoute['direction'];
 }
 
 export interface MrtLeg extends BaseRideLeg {

@@ -4,6 +4,7 @@ import { LocationFailureState } from '../../../entities/location/ui/LocationFail
 import { useNetworkStore } from '../../../entities/network/store/networkStore';
 import { NetworkPending } from '../../../entities/network/ui/NetworkPending';
 import type { SavedTrip } from '../../../entities/trip/model/savedTrip';
+import { useTripStore } from '../../../entities/trip/store/tripStore';
 import type { FocusRequest } from '../../../shared/hooks/useAccessibilityFocus';
 import { t } from '../../../shared/i18n/translate';
 import type { StackScreenProps, TripField } from '../../../shared/navigation/routes';
@@ -21,6 +22,7 @@ import { useTripPlan } from './useTripPlan';
 export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): ReactElement {
   const { origin = 'currentLocation', destination = null } = route.params ?? {};
   const hasNetwork = useNetworkStore((state) => state.network !== null);
+  const hasSavedTrips = useTripStore((state) => state.records.length > 0);
   const { outcome, planAgain } = useTripPlan(origin, destination);
   const scrollViewRef = useRef<ScrollView>(null);
   const [formFocusRequest, setFormFocusRequest] = useState<FocusRequest>(null);
@@ -40,9 +42,10 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
     setFormFocusRequest({});
   }
 
-  function renderResult(): ReactElement {
+  function renderResult(): ReactElement | null {
     if (!hasNetwork) return <NetworkPending />;
     if (!origin || !destination) {
+      if (hasSavedTrips) return null;
       const field = destination ? 'origin' : 'destination';
       const action = { label: t(`planner.empty.action.${field}`), onPress: () => pickPlace(field) };
       return (
@@ -69,7 +72,7 @@ export function PlanScreen({ navigation, route }: StackScreenProps<'Plan'>): Rea
         onOpenBusLeg={(leg) =>
           navigation.navigate('StopDetail', {
             stopCode: leg.fromStopCode,
-            targetServiceNo: leg.serviceOrLine,
+            plannedBus: { serviceNo: leg.serviceOrLine, direction: leg.direction },
           })
         }
       />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { getSpokenName } from '../../../entities/stop/model/spokenName';
 import { MAX_TRIP_COUNT, type SavedTrip } from '../../../entities/trip/model/savedTrip';
 import { useTripStore } from '../../../entities/trip/store/tripStore';
 import { t } from '../../../shared/i18n/translate';
@@ -53,7 +54,9 @@ export function SaveTripButton({ plan }: { plan: TripPlan }): ReactElement {
       {isDialogOpen && (
         <NameDialog
           title={t('trips.saveTitle')}
-          initialName={truncateName(t('trips.defaultName', { destination: destination.name }))}
+          initialName={truncateName(
+            t('trips.defaultName', { destination: getSpokenName(destination.name) }),
+          )}
           onSave={saveTrip}
           onClose={closeDialog}
         />

@@ -8,6 +8,7 @@ import {
 } from '../../../shared/hooks/useAccessibilityFocus';
 import { t } from '../../../shared/i18n/translate';
 import type { TripEndpoint, TripField } from '../../../shared/navigation/routes';
+import { useAnnouncer } from '../../../shared/speech/AnnouncerContext';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { Divider } from '../../../shared/ui/Divider';
@@ -63,8 +64,18 @@ export function TripForm({
 }: TripFormProps): ReactElement {
   const { isStacked } = useTheme();
   const originRef = useAccessibilityFocus(focusRequest);
+  const announcer = useAnnouncer();
+
+  function swapEndpoints(): void {
+    onSwap();
+    if (destination)
+      announcer.announce(
+        t('planner.spoken.swapped', { origin: getSpokenName(getEndpointName(destination)) }),
+      );
+  }
+
   const swapButton = (
-    <IconButton icon="swap-vertical" spokenLabel={t('planner.swap')} onPress={onSwap} />
+    <IconButton icon="swap-vertical" spokenLabel={t('planner.swap')} onPress={swapEndpoints} />
   );
 
   return (

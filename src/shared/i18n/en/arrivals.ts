@@ -11,6 +11,7 @@ export const arrivals = {
   noServicesMessage: 'Buses only drop passengers off at this stop.',
   unlistedStopMessage: 'This stop is not in your stop data. It may have been closed.',
   noBusesDue: 'No buses due',
+  pinHint: 'Pin your buses to list them first and have Detect look for them.',
   yourBus: 'Your bus',
   destination: 'To {{stop}}',
   loopDestination: 'Loop via {{stop}}',
@@ -27,9 +28,11 @@ export const arrivals = {
   wheelchair: 'Wheelchair accessible',
   busPositions: ['Next bus', 'Second bus', 'Third bus'],
   eachBus: 'Each bus',
-  otherDestination: '{{bus}} ends at {{stop}}',
-  unknownDestination: '{{bus}} ends at another stop',
-  secondVisit: '{{bus}} is on its second visit here',
+  endsElsewhere: { named: '{{bus}} ends at {{stop}}', unnamed: '{{bus}} ends at another stop' },
+  secondVisit: {
+    named: '{{bus}} is on its second visit, heading back to {{stop}}',
+    unnamed: '{{bus}} is on its second visit here',
+  },
   failure: {
     missingKey: 'This copy of Mynah has no LTA key',
     offline: 'Offline',

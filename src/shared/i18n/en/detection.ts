@@ -6,6 +6,7 @@ export const detection = {
   repeat: 'Repeat',
   change: 'Change',
   lookingForAny: 'Looking for any bus',
+  lookingForMany: 'Looking for {{count}} buses',
   lookingFor: 'Looking for bus {{services}}',
   result: {
     bus: 'Bus',

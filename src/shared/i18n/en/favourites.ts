@@ -12,7 +12,7 @@ export const favourites = {
   loadFailedMessage: 'Nothing has been deleted.',
   withdrawn: 'This stop is no longer in use',
   renameTitle: 'Rename favourite',
-  deleteMessage: 'Its name and pinned buses are removed from your favourites.',
+  deleteMessage: 'This removes the stop from your favourites, with its name and pinned buses.',
   duplicate: 'That stop is already in your favourites.',
   limit: 'You have {{limit}} favourites, the most Mynah keeps. Delete one to add another.',
   spoken: {

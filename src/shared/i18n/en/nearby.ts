@@ -17,6 +17,7 @@ export const nearby = {
     map: 'Map of bus stops',
     list: 'List of bus stops',
     mapShown: 'Showing the map. The list and search reach the same stops.',
+    nearest: 'Nearest: {{stop}}, {{distance}}',
     cluster: '{{stopCount}} stops. Zoom in',
     yourLocation: 'Your location',
   },

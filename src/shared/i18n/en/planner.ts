@@ -40,7 +40,7 @@ export const planner = {
   },
   morning: {
     title: 'These plans are for the morning',
-    message: 'Nothing runs for this trip now. They start at 7 am.',
+    message: 'Nothing runs for this trip now, so they leave at 7 am.',
   },
   walkOnly: 'Walk only',
   direct: 'Direct',
@@ -68,6 +68,7 @@ export const planner = {
     TEL: 'Thomson-East Coast Line',
   },
   spoken: {
+    swapped: 'Now from {{origin}}',
     field: '{{field}}: {{place}}',
     searchField: 'Search by stop code, road, name or MRT station',
     planCount_one: '1 plan found',
@@ -79,7 +80,7 @@ export const planner = {
     walk: 'Walk {{distance}} to {{place}}, about {{duration}}',
     ride: 'Take {{ride}} from {{place}}, towards {{towards}}',
     line: 'the {{line}}',
-    wait: 'Wait about {{duration}}',
+    wait: 'The wait is about {{duration}}',
     alight: 'Get off after {{stops}} at {{place}}, about {{duration}}',
     arrive: 'Arrive at {{place}}',
     showStops: 'Show stops on {{ride}}',

@@ -20,6 +20,10 @@ export const search = {
     title: 'That is too long for a stop code',
     message: 'A stop code has 5 digits. Postal codes cannot be searched.',
   },
+  busNumber: {
+    title: 'Search finds stops, not buses',
+    message: 'Find a stop by its code, road or name, then choose the bus.',
+  },
   noMatch: {
     title: 'No stop found',
     message: 'Search by 5-digit stop code, road or stop name.',
@@ -27,6 +31,7 @@ export const search = {
   spoken: {
     field: 'Search by stop code, road or name',
     distance: '{{stop}}, {{distance}} away',
+    manyServices: '{{count}} buses, including {{services}}',
     services_one: 'Bus {{services}}',
     services_other: 'Buses {{services}}',
   },

@@ -8,7 +8,7 @@ export const trips = {
   nearStop: 'Near {{stop}}',
   savedLocation: 'Saved location',
   deleteMessage: 'It is removed from your saved trips.',
-  saved: '{{name}} is in your saved trips.',
+  saved: 'Trip saved: {{name}}',
   limit: 'You have {{limit}} saved trips, the most Mynah keeps. Delete one to save another.',
   loadFailed: 'Your saved trips could not be opened',
   spoken: {

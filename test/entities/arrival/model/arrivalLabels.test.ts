@@ -117,6 +117,10 @@ describe('a label', () => {
   it.each([
     [{ DestinationCode: '01112' }, 'Second bus ends at Opposite Bugis Station.'],
     [{ DestinationCode: '02099' }, 'Second bus ends at another stop.'],
+    [
+      { VisitNumber: '2', DestinationCode: '44009' },
+      'Second bus is on its second visit, heading back to Choa Chu Kang Interchange.',
+    ],
     [{ VisitNumber: '2' }, 'Second bus is on its second visit here.'],
   ])('warns about a bus with %j', (fields, expectedWarning) => {
     expect(

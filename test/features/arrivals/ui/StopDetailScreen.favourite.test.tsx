@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createBus, createService } from '../../../fakes/ltaReplies';
 import { createFavourite } from '../../../fakes/storedRecords';
 import { advanceTime, createDevice, launchApp } from '../../../support/appHarness';
 import { getButton, getLabels, pressControl, submitQuery } from '../../../support/riderActions';
@@ -103,6 +104,16 @@ describe('speaking arrivals automatically', () => {
     await pressControl('Refresh arrivals');
 
     expect(speech.getTexts()).toHaveLength(1);
+  });
+
+  it('later speaks only the services that changed', async () => {
+    const { lta, speech } = await openStop({ settings });
+    lta.servicesByStopCode['01012'][0] = createService('12', createBus(5));
+
+    await pressControl('Refresh arrivals');
+    await advanceTime(1_000);
+
+    expect(speech.getTexts().at(-1)).toBe('Bus 12, arriving in 5 minutes.');
   });
 
   it('speaks a change without interrupting speech', async () => {

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFavourite } from '../../../fakes/storedRecords';
 import { advanceTime, createDevice, launchApp, setOnline } from '../../../support/appHarness';
 import {
+  getButton,
   getLabels,
   openTab,
   pressControl,
@@ -143,6 +144,15 @@ describe('editing', () => {
       expect(screenReader.announcements.at(-1)).toBe(`${label}, now 2 of 2`);
     },
   );
+
+  it('does not take a double tap on Delete for a confirmation', async () => {
+    await editFavourites();
+
+    fireEvent.press(getButton('Delete Home'));
+    await pressControl('Delete');
+
+    expect(screen.getByText('Delete Home?')).toBeOnTheScreen();
+  });
 
   it('announces why a label is invalid', async () => {
     const { screenReader } = await editFavourites();

@@ -147,6 +147,7 @@ describe('search', () => {
     ['99999', 'No stop has the code 99999'],
     ['1012', '1012 is too short for a stop code'],
     ['188018', 'That is too long for a stop code'],
+    ['Bus 190.', 'Search finds stops, not buses'],
     ['qwxz', 'Search by 5-digit stop code, road or stop name.'],
   ])('explains why %s finds nothing', async (query, expectedText) => {
     await launchApp();

@@ -85,6 +85,27 @@ describe('a plan', () => {
     expect(speech.getTexts()).toEqual(['Bus 12 — your bus', 'Bus 190']);
   });
 
+  it('marks only its own direction at a stop that the service calls at both ways', async () => {
+    await launchApp();
+    await planTrip('01112', '10499');
+
+    await pressControl(/^Take bus 12/);
+
+    expect(screen.getAllByText('Your bus')).toHaveLength(1);
+    expect(getLabels(/^Bus 12,/)[0]).toContain('To Kampong Bahru Terminal');
+  });
+
+  it('is not announced again on return to the tab', async () => {
+    const { screenReader } = await launchApp();
+    await planTrip('01012', '77009');
+    screenReader.announcements = [];
+
+    await openTab('Settings');
+    await openTab('Plan');
+
+    expect(screenReader.announcements).toEqual([]);
+  });
+
   it('says that it is for the morning when nothing runs', async () => {
     await launchApp();
     jest.setSystemTime(Date.parse('2027-01-14T03:00+08:00'));

@@ -24,7 +24,7 @@ function buildRideLeg(ride: Ride): RideLeg {
     mode: 'bus',
     serviceOrLine: pattern.serviceOrLine,
     fromStopCode: from.id,
-    toStopCode: to.id,
+    direction: pattern.direction,
     ...commonFields,
   };
 }

@@ -13,6 +13,7 @@ export function buildBusPattern(route: BusRoute, getNode: NodeLookup): BusPatter
   return {
     mode: 'bus',
     serviceOrLine: route.serviceNo,
+    direction: route.direction,
     calls: route.stops.map(({ stopCode, distanceKm, timetable }, stopIndex) => ({
       node: getNode(stopCode),
       offsetSeconds: getBusSeconds(distanceKm, stopIndex),

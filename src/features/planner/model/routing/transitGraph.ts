@@ -1,4 +1,5 @@
 import type { RailLineId } from '../../../../entities/rail/model/railLines';
+import type { BusRoute } from '../../../../entities/route/model/busRoute';
 import type { Timetable } from '../../../../entities/route/model/timetable';
 import type { Place } from '../planner';
 import type { Walk } from './walk';
@@ -31,6 +32,7 @@ export interface Call {
 export interface BusPattern {
   mode: 'bus';
   serviceOrLine: string;
+  direction: BusRoute['direction'];
   calls: readonly Call[];
 }
 

@@ -22,7 +22,7 @@ describe('bus itineraries', () => {
               fromName: 'West',
               fromStopCode: '10000',
               toName: 'East',
-              toStopCode: '10002',
+              direction: 1,
               towardsName: 'East',
               stopNames: ['Centre', 'East'],
               minutes: 21,
