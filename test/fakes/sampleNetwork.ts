@@ -3,7 +3,7 @@ import { createSnapshotNetwork } from '../../dev/lta/snapshotNetwork';
 /** A Wednesday in Singapore. */
 export const WEEKDAY_NOON_MS = Date.parse('2027-01-13T12:00:00+08:00');
 
-export function createStopRow(code, description, roadName, lat, lng) {
+function createStopRow(code, description, roadName, lat, lng) {
   return {
     BusStopCode: code,
     Description: description,

@@ -6,11 +6,11 @@ import { AppText } from './AppText';
 
 interface MinutesProps {
   minutes: number;
-  isApproximate: boolean;
+  isApproximate?: boolean;
 }
 
 /** A large number of minutes with its small unit. */
-export function Minutes({ minutes, isApproximate }: MinutesProps): ReactElement {
+export function Minutes({ minutes, isApproximate = false }: MinutesProps): ReactElement {
   return (
     <View style={styles.row}>
       {isApproximate && (

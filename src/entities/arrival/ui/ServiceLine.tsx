@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../../shared/i18n/translate';
 import { AppText } from '../../../shared/ui/AppText';
 import { layout } from '../../../shared/ui/layout';
@@ -10,7 +10,16 @@ import type { ArrivalRow, ExpectedBus } from '../model/arrivalRows';
 
 function NextArrival({ bus }: { bus: ExpectedBus }): ReactElement {
   if (bus.minutes === 0) return <AppText variant="subtitle">{t('arrivals.arriving')}</AppText>;
-  return <Minutes minutes={bus.minutes} isApproximate={bus.isScheduled} />;
+  return (
+    <View style={styles.minutes}>
+      {bus.isScheduled && (
+        <AppText variant="secondary" color="textSecondary" style={styles.qualifier}>
+          {t('common.about')}
+        </AppText>
+      )}
+      <Minutes minutes={bus.minutes} />
+    </View>
+  );
 }
 
 interface ServiceLineProps {
@@ -34,3 +43,8 @@ export function ServiceLine({ row, children }: ServiceLineProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  minutes: { alignItems: 'flex-end' },
+  qualifier: { marginVertical: -5 },
+});

@@ -13,6 +13,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Chip } from '../../../shared/ui/Chip';
 import { DisclosureRow } from '../../../shared/ui/DisclosureRow';
 import { layout } from '../../../shared/ui/layout';
+import { useTheme } from '../../../shared/ui/ThemeProvider';
 import { TimelineRow } from '../../../shared/ui/TimelineRow';
 import { Touchable } from '../../../shared/ui/Touchable';
 
@@ -33,6 +34,7 @@ export function RouteStopRow({
   focusRequest,
   onSelect,
 }: RouteStopRowProps): ReactElement {
+  const { isNarrow } = useTheme();
   const rowRef = useAccessibilityFocus(focusRequest);
   const isRiderStop = stopIndex === riderStopIndex;
   // The line is coloured from the rider's stop onwards.
@@ -59,7 +61,7 @@ export function RouteStopRow({
         outgoingColor={stopIndex < stopCount - 1 ? color : null}
       >
         <DisclosureRow>
-          <AppText variant="heading">{stop.description}</AppText>
+          <AppText variant={isNarrow ? 'label' : 'heading'}>{stop.description}</AppText>
           <View style={layout.wrap}>
             <AppText variant="secondary" color="textSecondary" style={layout.shrink}>
               {formatStopAddress(stop)}

@@ -40,7 +40,7 @@ function getCaution(
   serviceNumbers: readonly string[],
 ): string | null {
   if (serviceNumbers.length === 0) return null;
-  const services = formatList(serviceNumbers.map(getSpokenServiceNumber), 'and');
+  const services = formatList(serviceNumbers, 'and');
   return t(`detection.cautions.${kind}`, { count: serviceNumbers.length, services });
 }
 

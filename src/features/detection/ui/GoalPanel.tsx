@@ -18,11 +18,17 @@ import { ChangeTargetsButton } from './ChangeTargetsButton';
 interface GoalPanelProps {
   stop: DetectParams | null;
   isPaused: boolean;
+  hasResult: boolean;
   onTargetsChange: (targetServiceNumbers: readonly string[]) => void;
 }
 
-export function GoalPanel({ stop, isPaused, onTargetsChange }: GoalPanelProps): ReactElement {
-  const { isStacked } = useTheme();
+export function GoalPanel({
+  stop,
+  isPaused,
+  hasResult,
+  onTargetsChange,
+}: GoalPanelProps): ReactElement {
+  const { isStacked, isNarrow } = useTheme();
   const titleRef = useAccessibilityFocus(true);
 
   // The opening message speaks the goal, so the title does not say it a second time.
@@ -48,7 +54,8 @@ export function GoalPanel({ stop, isPaused, onTargetsChange }: GoalPanelProps): 
   const changeButton = stop.serviceNumbers.length > 0 && (
     <ChangeTargetsButton stop={stop} onTargetsChange={onTargetsChange} />
   );
-  const cautions = formatCautions(stop);
+  // With very large text, the cautions and a result together would cover the camera.
+  const cautions = isNarrow && hasResult ? '' : formatCautions(stop);
   return (
     <Card style={styles.panel}>
       <View style={layout.spread}>

@@ -60,7 +60,12 @@ export function Scanner({ stop, onTargetsChange }: ScannerProps): ReactElement {
           />
         </View>
         <ScrollView contentContainerStyle={styles.top}>
-          <GoalPanel stop={stop} isPaused={isPaused} onTargetsChange={onTargetsChange} />
+          <GoalPanel
+            stop={stop}
+            hasResult={lastResult !== null}
+            isPaused={isPaused}
+            onTargetsChange={onTargetsChange}
+          />
         </ScrollView>
         <View style={styles.bottom}>
           {lastResult ? (

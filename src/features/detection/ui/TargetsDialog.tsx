@@ -16,7 +16,7 @@ interface TargetsDialogProps {
 }
 
 export function TargetsDialog({ stopServices, onDone }: TargetsDialogProps): ReactElement {
-  const { isStacked } = useTheme();
+  const { isStacked, isNarrow } = useTheme();
   const [targets, setTargets] = useState(stopServices.targetServiceNumbers);
 
   return (
@@ -38,7 +38,7 @@ export function TargetsDialog({ stopServices, onDone }: TargetsDialogProps): Rea
               spokenLabel={getSpokenBus(serviceNo)}
               icon={isTarget ? 'checkmark' : undefined}
               variant={isTarget ? 'primary' : 'secondary'}
-              isCompact
+              isCompact={isNarrow}
               onPress={() => setTargets(toggleService(targets, serviceNo))}
               style={[styles.option, { minWidth: isStacked ? '48%' : '31.5%' }]}
             />

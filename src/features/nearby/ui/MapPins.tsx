@@ -25,12 +25,13 @@ export function ClusterPin({ stopCount }: { stopCount: number }): ReactElement {
   );
 }
 
+/** Its ring is wider than a pin, so it still shows when the rider stands at a stop. */
 export function RiderPin(): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      style={[styles.rider, { backgroundColor: colors.success, borderColor: colors.surface }]}
-    />
+    <View style={[styles.riderRing, { borderColor: colors.success }]}>
+      <View style={[styles.riderDot, { backgroundColor: colors.success }]} />
+    </View>
   );
 }
 
@@ -44,5 +45,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     borderWidth: 3,
   },
-  rider: { width: 26, height: 26, borderRadius: RADII.round, borderWidth: 4 },
+  riderRing: { padding: 22, borderRadius: RADII.round, borderWidth: 4 },
+  riderDot: { width: 20, height: 20, borderRadius: RADII.round },
 });

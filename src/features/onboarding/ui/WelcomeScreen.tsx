@@ -15,13 +15,13 @@ import { useTheme } from '../../../shared/ui/ThemeProvider';
 import { FirstDownloadStatus } from './FirstDownloadStatus';
 
 export function WelcomeScreen(): ReactElement {
-  const { isStacked } = useTheme();
+  const { colors, isStacked } = useTheme();
   const downloadFailure = useDownloadFailure();
   const insets = useSafeAreaInsets();
   const updateSettings = useSettingsStore((state) => state.updateSettings);
 
   const footer = (
-    <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+    <View style={[styles.footer, { marginBottom: insets.bottom, borderColor: colors.border }]}>
       <FirstDownloadStatus />
       <Button
         label={t('onboarding.continue')}
@@ -56,5 +56,10 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.screen, paddingVertical: SPACING.gap },
   failure: { flexGrow: 1, justifyContent: 'flex-end' },
-  footer: { gap: SPACING.screen, padding: SPACING.screen, paddingTop: SPACING.small },
+  footer: {
+    gap: SPACING.screen,
+    padding: SPACING.screen,
+    paddingTop: SPACING.card,
+    borderTopWidth: 1,
+  },
 });

@@ -35,7 +35,7 @@ export const planner = {
   },
   outdated: {
     title: 'These plans are from earlier',
-    message: 'Your location, or what is running, may have changed.',
+    message: 'They may no longer be right.',
     action: 'Update',
   },
   morning: {

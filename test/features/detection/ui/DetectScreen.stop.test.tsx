@@ -44,6 +44,12 @@ it('opens by naming the target and its look-alike', async () => {
   );
 });
 
+it('also shows the look-alike, in LTA’s spelling', async () => {
+  await openDetectForBus12();
+
+  expect(screen.getByText('12e also stops here.')).toBeOnTheScreen();
+});
+
 it('says to check the direction when the target calls in both directions', async () => {
   const { screenReader } = await openDetectForBus12('01112');
 
