@@ -1,3 +1,4 @@
+import { createFavourite } from '../../test/fakes/storedRecords';
 import { SAMPLE_FAVOURITES } from '../support/storedData';
 import type { ScreenStates } from './screenState';
 
@@ -49,6 +50,18 @@ export const arrivalStates: ScreenStates = {
     await openStop(app, '01013', { storage: 'full' });
     await app.press('Save to favourites');
     await app.expectText('That change was not saved');
+  },
+  'stop-withdrawn': async (app) => {
+    await app.launch({ favourites: [createFavourite('00001', { label: 'Old flat' })] });
+    await app.openTab('Favourites');
+    await app.press(/^Old flat/);
+    await app.expectText('It may have been closed');
+  },
+  'service-route-unavailable': async (app) => {
+    await app.launch({ hasRoutes: false });
+    await app.submitStopCode('01012');
+    await app.press(/^Bus 2,/);
+    await app.expectText('Route not available');
   },
   'service-route': async (app) => {
     await openLoadedStop(app, '01012');

@@ -13,7 +13,7 @@ async function launchDownloading(app) {
   await app.expectText(/^5\d%/);
 }
 
-async function launchOffline(app) {
+async function launchWithUnreachableServer(app) {
   await app.page.route(/BusStops/, (route) => route.abort());
   await app.launch(FRESH_INSTALL);
   await app.expectText('Stop data not downloaded');
@@ -21,7 +21,7 @@ async function launchOffline(app) {
 
 export const syncStates: ScreenStates = {
   'welcome-downloading': launchDownloading,
-  'welcome-failed': launchOffline,
+  'welcome-failed': launchWithUnreachableServer,
   'welcome-ready': async (app) => {
     await app.launch({ ...FRESH_INSTALL, hasStopData: true });
     await app.expectText('bus stops ready');
@@ -32,12 +32,12 @@ export const syncStates: ScreenStates = {
     await app.expectText('Getting every bus stop');
   },
   'nearby-not-downloaded': async (app) => {
-    await launchOffline(app);
+    await launchWithUnreachableServer(app);
     await app.press('Continue');
     await app.expectText('Find your stop');
   },
   'plan-not-downloaded': async (app) => {
-    await launchOffline(app);
+    await launchWithUnreachableServer(app);
     await app.press('Continue');
     await app.openTab('Plan');
     await app.expectText('Current location');

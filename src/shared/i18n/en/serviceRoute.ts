@@ -4,8 +4,8 @@ export const serviceRoute = {
   hours: 'Today {{firstBus}} to {{lastBus}}',
   singleTrip: 'Today at {{time}} only',
   noServiceToday: 'No buses today',
-  morningTime: '{{time}} am',
-  eveningTime: '{{time}} pm',
+  morningTime: '{{time}}\u00A0am',
+  eveningTime: '{{time}}\u00A0pm',
   title: 'Bus {{service}}',
   unknown: 'Route not available',
   unknownMessage:

@@ -25,7 +25,7 @@ it('announces the destination and today’s first and last bus', async () => {
   const { screenReader } = await openRoute('01012', /^Bus 12,/);
 
   expect(screenReader.announcements.at(-1)).toBe(
-    'Bus 12. To Pasir Ris Interchange. Today 6:00 am to 12:30 am.',
+    'Bus 12. To Pasir Ris Interchange. Today 6:00\u00A0am to 12:30\u00A0am.',
   );
 });
 
